@@ -1,0 +1,57 @@
+import type { Line, Network, Station } from '../../src/core/network/types';
+import { toSearchKey } from '../../src/core/search/searchKey';
+import { buildEdges } from './buildEdges';
+import { buildTransfers, buildWalks } from './buildFootpaths';
+import { buildPlatforms } from './buildPlatforms';
+import type { Description } from './readDescription';
+import { DescriptionError } from './table';
+
+/** The bundled JSON files, by name. */
+export type Assets = Network & { about: { date: string } };
+
+export function buildAssets(description: Description): Assets {
+  const platforms = buildPlatforms(description);
+  const edges = buildEdges(description, platforms);
+  const transfers = buildTransfers(description, platforms);
+  const walks = buildWalks(description, platforms);
+
+  const served = new Set(edges.map((edge) => edge.fromStationId));
+  const unserved = description.stations.find((station) => !served.has(station.id));
+  if (unserved) throw new DescriptionError(unserved.where, `no service leaves ${unserved.name}`);
+
+  return {
+    about: { date: description.date },
+    lines: description.lines.map(({ days, where: _where, ...line }): Line => ({
+      ...line,
+      weekdaysOnly: days === 'weekdays',
+    })),
+    stations: description.stations.map(
+      ({ id, name, zones, lat, lon, lines, otherNames }): Station => ({
+        id,
+        name,
+        searchKey: toSearchKey(name),
+        otherKeys: otherNames.map(toSearchKey),
+        zones,
+        lat,
+        lon,
+        isInterchange: lines.length > 1 || walks.some((walk) => walk.fromStationId === id),
+        lineIds: lines,
+      }),
+    ),
+    platforms: [...platforms.values()].flat().map(({ platform }) => platform),
+    services: description.services.map(({ id, trainsPerHour }) => ({ id, trainsPerHour })),
+    edges,
+    transfers,
+    walks,
+  };
+}
+
+/** JSON with one record on each line, so that a correction shows as a small diff. */
+export function toJsonText(value: unknown): string {
+  if (Array.isArray(value)) return `[\n${value.map((item) => JSON.stringify(item)).join(',\n')}\n]`;
+  const fields = Object.entries(value as object).map(
+    ([key, field]) =>
+      `"${key}":${Array.isArray(field) ? toJsonText(field) : JSON.stringify(field)}`,
+  );
+  return `{\n${fields.join(',\n')}\n}`;
+}
