@@ -17,3 +17,16 @@ const ON_DARK: Record<string, string> = {
 export function lineColour(line: Pick<Line, 'id' | 'colour'>, palette: Palette): string {
   return (palette.isDark ? ON_DARK[line.id] : undefined) ?? line.colour;
 }
+
+function luminance(hex: string): number {
+  const [red, green, blue] = [1, 3, 5].map((at) => {
+    const level = parseInt(hex.slice(at, at + 2), 16) / 255;
+    return level <= 0.04045 ? level / 12.92 : ((level + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** Black or white, whichever reads better. On any colour, one of them reaches 4.5:1. */
+export function inkOn(colour: string): string {
+  return luminance(colour) > 0.179 ? '#000000' : '#ffffff';
+}

@@ -2,10 +2,10 @@ import type { Directory, Line, Station } from './types';
 
 /** The lines and stations by id. `line` and `station` are for ids known to exist. */
 export type Lookup = Directory & {
-  line(id: string): Line;
-  station(id: string): Station;
-  hasLine(id: string): boolean;
-  hasStation(id: string): boolean;
+  line: (id: string) => Line;
+  station: (id: string) => Station;
+
+  hasStation: (id: string) => boolean;
 };
 
 export function createLookup({ lines, stations }: Directory): Lookup {
@@ -16,7 +16,6 @@ export function createLookup({ lines, stations }: Directory): Lookup {
     stations,
     line: (id) => lineById.get(id)!,
     station: (id) => stationById.get(id)!,
-    hasLine: (id) => lineById.has(id),
     hasStation: (id) => stationById.has(id),
   };
 }

@@ -55,3 +55,5 @@ export type JourneyOption = {
 };
 
 export type Trip = { fromStationId: string; toStationId: string };
+
+export type TripEnd = 'from' | 'to';

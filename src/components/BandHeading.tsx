@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/usePalette';
+import { Copy } from './Copy';
+import { IconButton } from './IconButton';
+
+export function BandHeading({
+  title,
+  subtitle,
+  onBack,
+}: {
+  title: string;
+  subtitle?: string;
+  onBack: () => void;
+}) {
+  const { t } = useTranslation();
+  const { onBand } = usePalette();
+  return (
+    <View style={styles.row}>
+      <IconButton icon="arrow-back" label={t('common.back')} colour={onBand} onPress={onBack} />
+      <View style={styles.words}>
+        <Copy role="heading" size="minutes" ink="onBand">
+          {title}
+        </Copy>
+        {subtitle ? (
+          <Copy size="subtitle" ink="onBand">
+            {subtitle}
+          </Copy>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flex: 1, gap: 4 },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN } from '../theme/sizes';
+import { usePalette } from '../theme/usePalette';
+
+/** A coloured band over a tray. Without children, the band's content sits in the middle. */
+export function BandPage({ band, children }: { band: ReactNode; children?: ReactNode }) {
+  const palette = usePalette();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const sides = { paddingLeft: left + 12, paddingRight: right + 12 };
+  return (
+    <View role="main" style={[styles.page, { backgroundColor: palette.band, paddingTop: top }]}>
+      {/* The band scrolls too, so that large text or a short screen leaves room for the tray. */}
+      <ScrollView
+        contentContainerStyle={[styles.content, !children && styles.centred]}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+      >
+        <View style={sides}>
+          <View style={[COLUMN, styles.band]}>{band}</View>
+        </View>
+        {children ? (
+          <View
+            style={[styles.tray, sides, { backgroundColor: palette.tray, paddingBottom: bottom }]}
+          >
+            <View style={[COLUMN, styles.trayContent]}>{children}</View>
+          </View>
+        ) : null}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1 },
+  centred: { justifyContent: 'center' },
+  band: { gap: 12, paddingTop: 14, paddingBottom: 18 },
+  tray: { flexGrow: 1, borderTopLeftRadius: 32, borderTopRightRadius: 32 },
+  trayContent: { gap: 14, paddingHorizontal: 6, paddingTop: 22, paddingBottom: 24 },
+});

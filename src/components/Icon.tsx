@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps } from 'react';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+/** Decoration only: the words beside it, or its button's label, carry the meaning. */
+export function Icon({
+  name,
+  colour,
+  size = 24,
+}: {
+  name: IconName;
+  colour: string;
+  size?: number;
+}) {
+  return <Ionicons name={name} size={size} color={colour} aria-hidden />;
+}

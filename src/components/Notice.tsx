@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/palettes';
+import { usePalette } from '../theme/usePalette';
+import { Copy } from './Copy';
+import { Icon } from './Icon';
+
+export function Notice({
+  text,
+  tone = 'info',
+  isAlert = false,
+  children,
+}: {
+  text: string;
+  tone?: Tone;
+  /** Has a screen reader say it as soon as it appears. */
+  isAlert?: boolean;
+  children?: ReactNode;
+}) {
+  const { fill, border, text: ink } = usePalette().tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
+      <Icon
+        name={tone === 'info' ? 'information-circle-outline' : 'warning-outline'}
+        size={18}
+        colour={ink}
+      />
+      <Copy
+        size="subtitle"
+        role={isAlert ? 'alert' : undefined}
+        aria-live={isAlert ? 'polite' : undefined}
+        style={[styles.text, { color: ink }]}
+      >
+        {text}
+      </Copy>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 10,
+    borderRadius: 12,
+    borderWidth: 1,
+  },
+  text: { flex: 1 },
+});

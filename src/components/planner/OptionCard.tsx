@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Lookup } from '../../core/network/lookup';
+import type { JourneyOption } from '../../core/planning/types';
+import { usePalette } from '../../theme/usePalette';
+import { optionSummary, optionText } from '../../wording/optionText';
+import { lineName } from '../../wording/phrases';
+import { Copy } from '../Copy';
+import { Icon } from '../Icon';
+import { LineBadge } from '../LineBadge';
+import { Tappable } from '../Tappable';
+
+export function OptionCard({
+  option,
+  fastest,
+  lookup,
+  onOpen,
+}: {
+  option: JourneyOption;
+  fastest: JourneyOption;
+  lookup: Lookup;
+  onOpen: () => void;
+}) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const text = optionText(option, fastest, lookup);
+  // Each train's line, and null for each walk to another station.
+  const legs = option.steps.flatMap((step) => {
+    if (step.kind === 'ride') return lookup.line(step.lineId);
+    return step.fromStationId === step.toStationId ? [] : null;
+  });
+  const spokenLegs = legs.map((line) => (line ? lineName(line) : t('option.walk'))).join(', ');
+
+  return (
+    <Tappable
+      aria-label={[optionSummary(text), spokenLegs, text.changeAt ?? []].flat().join('. ')}
+      onPress={onOpen}
+      style={[
+        styles.card,
+        { backgroundColor: palette.card, boxShadow: `0 8px 20px ${palette.shadow}` },
+      ]}
+    >
+      <View style={styles.top}>
+        <View style={styles.summary}>
+          <View style={styles.labels}>
+            {text.labels.map((label) => (
+              <Copy
+                key={label}
+                size="badge"
+                ink="accent"
+                style={[styles.label, { borderColor: palette.outline }]}
+              >
+                {label}
+              </Copy>
+            ))}
+          </View>
+          <Copy>{text.changes}</Copy>
+        </View>
+        <View style={styles.time}>
+          <Copy size="minutes">{text.minutes}</Copy>
+          {text.difference ? (
+            <Copy size="caption" ink="secondary">
+              {text.difference}
+            </Copy>
+          ) : null}
+        </View>
+      </View>
+      <View style={styles.strip}>
+        {legs.map((line, index) => (
+          <View key={index} style={styles.leg}>
+            {index > 0 ? (
+              <Icon name="chevron-forward" size={14} colour={palette.secondary} />
+            ) : null}
+            {line ? (
+              <LineBadge line={line} />
+            ) : (
+              <Icon name="walk" size={20} colour={palette.text} />
+            )}
+          </View>
+        ))}
+      </View>
+      {text.changeAt ? (
+        <Copy size="subtitle" ink="secondary">
+          {text.changeAt}
+        </Copy>
+      ) : null}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, borderRadius: 20, paddingHorizontal: 18, paddingVertical: 14 },
+  top: { flexDirection: 'row', gap: 10 },
+  summary: { flex: 1, gap: 6 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  label: { borderWidth: 1, borderRadius: 12, paddingHorizontal: 8, paddingVertical: 2 },
+  time: { alignItems: 'flex-end' },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  leg: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+});

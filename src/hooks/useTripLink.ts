@@ -1,0 +1,38 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { Station } from '../core/network/types';
+import type { JourneyOption, TripEnd } from '../core/planning/types';
+import { useNetwork } from '../providers/NetworkProvider';
+
+export type TripEnds = Record<TripEnd, Station | null>;
+
+/** A trip as a link carries it. An empty value is an end left blank on purpose. */
+export const toParams = ({ from, to }: TripEnds): Record<TripEnd, string> => ({
+  from: from?.id ?? '',
+  to: to?.id ?? '',
+});
+
+/** The trip in the screen's own link, so that Back, reloading and sharing all keep it. */
+export function useTripLink(defaultFromId: string | null = null): {
+  ends: TripEnds;
+  hasUnknownStation: boolean;
+} {
+  const { lookup } = useNetwork();
+  const { from, to } = useLocalSearchParams<Partial<Record<TripEnd, string>>>();
+  const find = (id?: string | null): Station | null =>
+    id && lookup.hasStation(id) ? lookup.station(id) : null;
+  return {
+    ends: { from: find(from ?? defaultFromId), to: find(to) },
+    hasUnknownStation: [from, to].some((id) => id && !find(id)),
+  };
+}
+
+export function useOptions({ from, to }: TripEnds): JourneyOption[] {
+  const { plan } = useNetwork();
+  return from && to ? plan({ fromStationId: from.id, toStationId: to.id }) : [];
+}
+
+/** Goes back, or to the planner where a link opened this screen and there is nothing behind it. */
+export function backToPlanner(ends?: TripEnds): void {
+  if (router.canGoBack()) router.back();
+  else router.replace({ pathname: '/', params: ends && toParams(ends) });
+}

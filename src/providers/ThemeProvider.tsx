@@ -1,0 +1,13 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { DARK, LIGHT } from '../theme/palettes';
+import { PaletteContext } from '../theme/usePalette';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  useEffect(() => {
+    void setBackgroundColorAsync(palette.page);
+  }, [palette]);
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}

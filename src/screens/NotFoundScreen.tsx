@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { DeadEnd } from '../components/DeadEnd';
+import { backToPlanner } from '../hooks/useTripLink';
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <DeadEnd
+      title={t('failure.pageTitle')}
+      hint={t('failure.pageHint')}
+      onLeave={() => backToPlanner()}
+    />
+  );
+}
