@@ -33,7 +33,7 @@ function rideNotes(step: RideStep, lookup: Lookup): string[] {
   const station = lookup.station(step.toStationId).name;
   const buildingLines = step.buildingLineIds.map((id) => lineName(lookup.line(id)));
   // A via still ahead of the destination itself means that the train goes round and comes back.
-  const callsTwice = [step, ...step.otherTrains].some(
+  const looping = [step, ...step.otherTrains].find(
     ({ headsignStationId, viaStationId }) =>
       headsignStationId === step.toStationId &&
       viaStationId !== null &&
@@ -50,7 +50,8 @@ function rideNotes(step: RideStep, lookup: Lookup): string[] {
       t('ride.infrequent', { count: Math.floor(step.trainsPerHour) }),
     step.someSkip && t('ride.someSkip', { station }),
     step.stopsVary && t('ride.stopsVary'),
-    callsTwice && t('ride.firstCall', { station }),
+    looping !== undefined &&
+      t('ride.firstCall', { station, line: lineName(lookup.line(looping.lineId)) }),
   ].filter((note) => note !== false);
 }
 

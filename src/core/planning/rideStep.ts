@@ -72,8 +72,10 @@ export function rideStep(
     otherTrains: trains.slice(1),
     trainsPerHour: frequency(sameWay),
     stopsVary: willDo.some((other) => other.stops.length !== stops.length),
-    someSkip: board.node.departures.some(
+    // With no platform number to go by, a train at any of the station's platforms could be taken.
+    someSkip: (platform.platformLabel === null ? from.calls : board.node.departures).some(
       (call) =>
+        call.edge !== null &&
         !to.calls.some(({ run }) => run === call.run) &&
         trains.some((named) => looksLike(named, trainOf(call))),
     ),

@@ -1,0 +1,99 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { cards, choose, field, planTrip, searchBox, stationRow } from './support/app';
+
+const TRIP = 'from=HUBBRX&to=940GZZLUAGL';
+
+test('From defaults to the last origin, and recent stations survive a restart', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await planTrip(page, 'Brixton', 'Angel');
+  await page.goto('/');
+  await expect(field(page, 'From')).toHaveAccessibleName('From: Brixton');
+  await expect(field(page, 'To')).toHaveAccessibleName('To: Choose a station');
+  await field(page, 'To').click();
+  await expect(page.getByRole('button', { name: /, / })).toHaveText([/^Angel/, /^Brixton/]);
+});
+
+test('swap exchanges the ends, a blank one too', async ({ page }) => {
+  await page.goto('/');
+  await choose(page, 'From', 'Brixton');
+  const swap = page.getByRole('button', { name: 'Swap From and To' });
+  await swap.click();
+  await expect(field(page, 'From')).toHaveAccessibleName('From: Choose a station');
+  await expect(field(page, 'To')).toHaveAccessibleName('To: Brixton');
+  await choose(page, 'From', 'Angel');
+  await swap.click();
+  await cards(page).first().click();
+  await expect(page.getByRole('heading', { name: 'Brixton to Angel' })).toBeVisible();
+});
+
+test('Back returns to the same results from a journey and from Search', async ({ page }) => {
+  await page.goto('/');
+  await planTrip(page, 'Brixton', 'Angel');
+  await cards(page).first().click();
+  await expect(page.getByText('Get off at Angel')).toBeVisible();
+  await page.goBack();
+  await field(page, 'To').click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(field(page, 'To')).toHaveAccessibleName('To: Angel');
+  await expect(cards(page).first()).toBeVisible();
+});
+
+test('a linked journey shows its stops on a tap, and goes back to its options', async ({
+  page,
+}) => {
+  await page.goto('/journey?from=HUBBRX&to=HUBKGX');
+  await expect(page.getByText('Get off at King')).toBeVisible();
+  await expect(page.getByText('Pimlico')).toBeHidden();
+  await page.getByRole('button', { name: /Show the stops in between/ }).click();
+  await expect(page.getByText('Pimlico')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(field(page, 'From')).toHaveAccessibleName('From: Brixton');
+});
+
+test('search says when nothing matches, and Enter takes the first match', async ({ page }) => {
+  await page.goto('/');
+  await field(page, 'To').click();
+  await searchBox(page).fill('zzz');
+  await expect(page.getByRole('alert')).toHaveText('No station found');
+  await searchBox(page).fill('kings cross');
+  await searchBox(page).press('Enter');
+  await expect(field(page, 'To')).toHaveAccessibleName("To: King's Cross St Pancras");
+});
+
+for (const link of ['/?from=nowhere&to=HUBBAN', '/journey?from=HUBBAN&to=<b>', '/nowhere']) {
+  test(`the bad link ${link} gets a clear message`, async ({ page }) => {
+    await page.goto(link);
+    await expect(page.getByRole('alert')).toContainText('That link');
+  });
+}
+
+test('a damaged record is reported and costs no other', async ({ page }) => {
+  await page.goto('/');
+  await planTrip(page, 'Brixton', 'Angel');
+  await page.evaluate(() => localStorage.setItem('tunnelwise.lastFromStationId', '{"vers'));
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('set aside');
+  await field(page, 'To').click();
+  await expect(stationRow(page, 'Angel')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`every screen passes axe and fits a small phone, ${colorScheme}`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width: 320, height: 568 });
+    for (const link of ['/', `/?${TRIP}`, `/journey?${TRIP}`, '/search?end=to', '/nowhere']) {
+      await page.goto(link);
+      await expect(page.getByRole('main')).toBeVisible();
+      if (link.startsWith('/search')) await searchBox(page).fill('king');
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations.filter(
+        ({ impact }) => impact === 'serious' || impact === 'critical',
+      );
+      expect(serious.map(({ id }) => `${link} ${id}`)).toEqual([]);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+    }
+  });
+}

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+
+async function choose(end: 'From' | 'To', station: string) {
+  await press(new RegExp(`^${end}: `));
+  await fireEvent.changeText(await screen.findByLabelText('Station name'), station);
+  await press(new RegExp(`^${station}, `));
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+it('plans a trip, shows its steps and stops, and goes back', async () => {
+  await renderRouter('./app');
+  await choose('From', 'Brixton');
+  await choose('To', 'Oval');
+  await press(/^Fastest/);
+  expect(await screen.findByText('Northbound train to Walthamstow Central')).toBeVisible();
+  expect(screen.getByText('Go across the platform')).toBeVisible();
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'To: Oval' })).toBeVisible();
+});
+
+it('starts from the last origin, and asks for two different stations', async () => {
+  await AsyncStorage.setItem('tunnelwise.lastFromStationId', '{"version":1,"value":"HUBBAN"}');
+  await renderRouter('./app');
+  await screen.findByRole('button', { name: 'From: Bank' });
+  await choose('To', 'Bank');
+  expect(await screen.findByText('Choose two different stations')).toBeVisible();
+});
+
+it('shows a failed save', async () => {
+  await renderRouter('./app');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('full'));
+  await choose('To', 'Bank');
+  expect(await screen.findByText(/could not be saved/)).toBeVisible();
+});
+
+it('explains a link to an unknown station', async () => {
+  await renderRouter('./app', { initialUrl: '/journey?from=nowhere&to=HUBBAN' });
+  expect(await screen.findByText(/does not know/)).toBeVisible();
+});
