@@ -69,7 +69,6 @@ export class RecordStore {
         // Kept, since it may be the work of a later release.
         await this.device.setItem(`${keyOf(name)}.damaged`, text!);
         value = EMPTY_RECORDS[name];
-        await this.device.setItem(keyOf(name), encodeRecord(value));
         this.set({ problem: 'damaged' });
       }
       const stored: Records = { ...this.state.records, [name]: value };
