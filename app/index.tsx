@@ -1,1 +1,1 @@
-export { PlannerScreen as default } from '../src/screens/PlannerScreen';
+export { RootScreen as default } from '../src/screens/RootScreen';

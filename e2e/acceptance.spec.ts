@@ -1,26 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { cards, field, planTrip, searchBox } from './support/app';
+import { cards, planTrip } from './support/app';
+
+// Checks 1, 2 and 11 need the map, and are in map.spec.ts.
 
 test.beforeEach(async ({ page, context }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/planner', { waitUntil: 'networkidle' });
   await context.setOffline(true);
-});
-
-test('check 1, offline planning: two or three options with times', async ({ page }) => {
-  await planTrip(page, 'Brixton', 'Angel');
-  await expect(cards(page).first()).toHaveAccessibleName(/^Fastest.*\d+ min, 1 change/);
-  expect([2, 3]).toContain(await cards(page).count());
-});
-
-test('check 2, search: listed before the key is released, prefixes first', async ({ page }) => {
-  await field(page, 'To').click();
-  await searchBox(page).pressSequentially('ha');
-  await page.keyboard.down('m');
-  const names = await page.getByRole('button', { name: /, / }).allInnerTexts();
-  await page.keyboard.up('m');
-  expect(names[0]).toMatch(/^Hammersmith/);
-  const isPrefix = names.map((name) => name.startsWith('Ham'));
-  expect(isPrefix.indexOf(false)).toBe(isPrefix.lastIndexOf(true) + 1);
 });
 
 test('check 3, no change: a same-line trip has a No change option', async ({ page }) => {

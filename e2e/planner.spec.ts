@@ -7,9 +7,9 @@ const TRIP = 'from=HUBBRX&to=940GZZLUAGL';
 test('From defaults to the last origin, and recent stations survive a restart', async ({
   page,
 }) => {
-  await page.goto('/');
+  await page.goto('/planner');
   await planTrip(page, 'Brixton', 'Angel');
-  await page.goto('/');
+  await page.goto('/planner');
   await expect(field(page, 'From')).toHaveAccessibleName('From: Brixton');
   await expect(field(page, 'To')).toHaveAccessibleName('To: Choose a station');
   await field(page, 'To').click();
@@ -17,7 +17,7 @@ test('From defaults to the last origin, and recent stations survive a restart', 
 });
 
 test('swap exchanges the ends, a blank one too', async ({ page }) => {
-  await page.goto('/');
+  await page.goto('/planner');
   await choose(page, 'From', 'Brixton');
   const swap = page.getByRole('button', { name: 'Swap From and To' });
   await swap.click();
@@ -30,7 +30,7 @@ test('swap exchanges the ends, a blank one too', async ({ page }) => {
 });
 
 test('Back returns to the same results from a journey and from Search', async ({ page }) => {
-  await page.goto('/');
+  await page.goto('/planner');
   await planTrip(page, 'Brixton', 'Angel');
   await cards(page).first().click();
   await expect(page.getByText('Get off at Angel')).toBeVisible();
@@ -41,20 +41,28 @@ test('Back returns to the same results from a journey and from Search', async ({
   await expect(cards(page).first()).toBeVisible();
 });
 
-test('a linked journey shows its stops on a tap, and goes back to its options', async ({
-  page,
-}) => {
+test('a linked journey shows its stops on a tap, and goes back to the map', async ({ page }) => {
   await page.goto('/journey?from=HUBBRX&to=HUBKGX');
   await expect(page.getByText('Get off at King')).toBeVisible();
-  await expect(page.getByText('Pimlico')).toBeHidden();
+  await expect(
+    page
+      .getByRole('main')
+      .locator('div', { hasText: /^Pimlico$/ })
+      .last(),
+  ).toBeHidden();
   await page.getByRole('button', { name: /Show the stops in between/ }).click();
-  await expect(page.getByText('Pimlico')).toBeVisible();
+  await expect(
+    page
+      .getByRole('main')
+      .locator('div', { hasText: /^Pimlico$/ })
+      .last(),
+  ).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(field(page, 'From')).toHaveAccessibleName('From: Brixton');
+  await expect(page.getByRole('button', { name: 'Find a station' })).toBeVisible();
 });
 
 test('search says when nothing matches, and Enter takes the first match', async ({ page }) => {
-  await page.goto('/');
+  await page.goto('/planner');
   await field(page, 'To').click();
   await searchBox(page).fill('zzz');
   await expect(page.getByRole('alert')).toHaveText('No station found');
@@ -63,7 +71,12 @@ test('search says when nothing matches, and Enter takes the first match', async 
   await expect(field(page, 'To')).toHaveAccessibleName("To: King's Cross St Pancras");
 });
 
-for (const link of ['/?from=nowhere&to=HUBBAN', '/journey?from=HUBBAN&to=<b>', '/nowhere']) {
+for (const link of [
+  '/planner?from=nowhere&to=HUBBAN',
+  '/journey?from=HUBBAN&to=<b>',
+  '/station?id=x',
+  '/nowhere',
+]) {
   test(`the bad link ${link} gets a clear message`, async ({ page }) => {
     await page.goto(link);
     await expect(page.getByRole('alert')).toContainText('That link');
@@ -71,10 +84,10 @@ for (const link of ['/?from=nowhere&to=HUBBAN', '/journey?from=HUBBAN&to=<b>', '
 }
 
 test('a damaged record is reported and costs no other', async ({ page }) => {
-  await page.goto('/');
+  await page.goto('/planner');
   await planTrip(page, 'Brixton', 'Angel');
   await page.evaluate(() => localStorage.setItem('tunnelwise.lastFromStationId', '{"vers'));
-  await page.goto('/');
+  await page.goto('/planner');
   await expect(page.getByRole('alert')).toContainText('set aside');
   await field(page, 'To').click();
   await expect(stationRow(page, 'Angel')).toBeVisible();
@@ -84,7 +97,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`every screen passes axe and fits a small phone, ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 320, height: 568 });
-    for (const link of ['/', `/?${TRIP}`, `/journey?${TRIP}`, '/search?end=to', '/nowhere']) {
+    for (const link of [
+      '/planner',
+      `/planner?${TRIP}`,
+      `/journey?${TRIP}`,
+      '/search?end=to',
+      '/nowhere',
+    ]) {
       await page.goto(link);
       await expect(page.getByRole('main')).toBeVisible();
       if (link.startsWith('/search')) await searchBox(page).fill('king');

@@ -11,13 +11,15 @@ export function BandHeading({
 }: {
   title: string;
   subtitle?: string;
-  onBack: () => void;
+  onBack?: () => void;
 }) {
   const { t } = useTranslation();
   const { onBand } = usePalette();
   return (
     <View style={styles.row}>
-      <IconButton icon="arrow-back" label={t('common.back')} colour={onBand} onPress={onBack} />
+      {onBack ? (
+        <IconButton icon="arrow-back" label={t('common.back')} colour={onBand} onPress={onBack} />
+      ) : null}
       <View style={styles.words}>
         <Copy role="heading" size="minutes" ink="onBand">
           {title}

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 import type { Station } from '../core/network/types';
 import type { JourneyOption, TripEnd } from '../core/planning/types';
 import { useNetwork } from '../providers/NetworkProvider';
@@ -28,11 +29,14 @@ export function useTripLink(defaultFromId: string | null = null): {
 
 export function useOptions({ from, to }: TripEnds): JourneyOption[] {
   const { plan } = useNetwork();
-  return from && to ? plan({ fromStationId: from.id, toStationId: to.id }) : [];
+  return useMemo(
+    () => (from && to ? plan({ fromStationId: from.id, toStationId: to.id }) : []),
+    [plan, from, to],
+  );
 }
 
-/** Goes back, or to the planner where a link opened this screen and there is nothing behind it. */
-export function backToPlanner(ends?: TripEnds): void {
+/** Goes back, or to the map where nothing is behind this screen. */
+export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace({ pathname: '/', params: ends && toParams(ends) });
+  else router.replace('/');
 }

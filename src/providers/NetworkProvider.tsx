@@ -1,12 +1,14 @@
 import { createContext, useState, type ReactNode } from 'react';
+import type { Diagram } from '../core/diagram/types';
 import { createLookup, type Lookup } from '../core/network/lookup';
 import { planTrip } from '../core/planning/planTrip';
 import type { JourneyOption, Trip } from '../core/planning/types';
 import { buildGraph, type Graph } from '../core/routing/graph';
+import { DIAGRAM } from '../data/diagramData';
 import { NETWORK } from '../data/network';
 import { useProvided } from './internal/useProvided';
 
-type NetworkValue = { lookup: Lookup; plan: (trip: Trip) => JourneyOption[] };
+type NetworkValue = { lookup: Lookup; diagram: Diagram; plan: (trip: Trip) => JourneyOption[] };
 
 const NetworkContext = createContext<NetworkValue | null>(null);
 
@@ -15,6 +17,7 @@ function loadNetwork(): NetworkValue {
   let graph: Graph | undefined;
   return {
     lookup: createLookup(NETWORK),
+    diagram: DIAGRAM,
     plan: (trip) => planTrip((graph ??= buildGraph(NETWORK)), trip),
   };
 }

@@ -4,9 +4,12 @@ import { BandHeading } from '../components/BandHeading';
 import { BandPage } from '../components/BandPage';
 import { DeadEnd } from '../components/DeadEnd';
 import { StepTimeline } from '../components/journey/StepTimeline';
-import { backToPlanner, useOptions, useTripLink } from '../hooks/useTripLink';
+import { useIsWide } from '../hooks/useIsWide';
+import { useShowOnMap } from '../hooks/useShowOnMap';
+import { goBack, useOptions, useTripLink } from '../hooks/useTripLink';
 import { useNetwork } from '../providers/NetworkProvider';
 import { optionSummary, optionText } from '../wording/optionText';
+import { RoutePreview } from './RoutePreview';
 
 export function JourneyScreen() {
   const { t } = useTranslation();
@@ -15,11 +18,12 @@ export function JourneyScreen() {
   const { option: wanted = 'fastest' } = useLocalSearchParams();
   const options = useOptions(ends);
   const option = options.find(({ labels }) => labels.some((label) => label === wanted));
-  const leave = (): void => backToPlanner(ends);
+  const isWide = useIsWide();
+  useShowOnMap({ steps: isWide ? option?.steps : undefined });
 
   if (!option) {
     return (
-      <DeadEnd title={t('failure.journeyTitle')} hint={t('failure.journeyHint')} onLeave={leave} />
+      <DeadEnd title={t('failure.journeyTitle')} hint={t('failure.journeyHint')} onLeave={goBack} />
     );
   }
   return (
@@ -28,10 +32,11 @@ export function JourneyScreen() {
         <BandHeading
           title={t('common.trip', { from: ends.from?.name, to: ends.to?.name })}
           subtitle={optionSummary(optionText(option, options[0], lookup))}
-          onBack={leave}
+          onBack={goBack}
         />
       }
     >
+      {isWide ? null : <RoutePreview steps={option.steps} />}
       <StepTimeline steps={option.steps} lookup={lookup} />
     </BandPage>
   );

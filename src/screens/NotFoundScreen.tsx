@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { DeadEnd } from '../components/DeadEnd';
-import { backToPlanner } from '../hooks/useTripLink';
+import { goBack } from '../hooks/useTripLink';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();
-  return (
-    <DeadEnd
-      title={t('failure.pageTitle')}
-      hint={t('failure.pageHint')}
-      onLeave={() => backToPlanner()}
-    />
-  );
+  return <DeadEnd title={t('failure.pageTitle')} hint={t('failure.pageHint')} onLeave={goBack} />;
 }

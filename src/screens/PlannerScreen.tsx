@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BandHeading } from '../components/BandHeading';
 import { BandPage } from '../components/BandPage';
 import { Copy } from '../components/Copy';
 import { Notice } from '../components/Notice';
@@ -8,11 +9,13 @@ import { OptionCard } from '../components/planner/OptionCard';
 import { TripCard } from '../components/planner/TripCard';
 import type { Station } from '../core/network/types';
 import type { JourneyOption, TripEnd } from '../core/planning/types';
-import { toParams, useOptions, useTripLink } from '../hooks/useTripLink';
+import { useIsWide } from '../hooks/useIsWide';
+import { useShowOnMap } from '../hooks/useShowOnMap';
+import { goBack, toParams, useOptions, useTripLink } from '../hooks/useTripLink';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useRecordStore, useStored } from '../providers/StorageProvider';
 
-export function PlannerScreen() {
+export function PlannerScreen({ isRoot = false }: { isRoot?: boolean }) {
   const { t } = useTranslation();
   const { lookup } = useNetwork();
   const store = useRecordStore();
@@ -20,6 +23,7 @@ export function PlannerScreen() {
     useStored((state) => state.records.lastFromStationId),
   );
   const options = useOptions(ends);
+  useShowOnMap({ steps: useIsWide() ? options.at(0)?.steps : undefined });
   const isSameStation = ends.from !== null && ends.from === ends.to;
   const hasTray = options.length > 0 || isSameStation || hasUnknownStation;
 
@@ -32,7 +36,10 @@ export function PlannerScreen() {
   }
 
   function swap(): void {
-    router.setParams(toParams({ from: ends.to, to: ends.from }));
+    const params = toParams({ from: ends.to, to: ends.from });
+    // The root becomes the map on a fold, so a trip always lives on a screen of its own.
+    if (isRoot) router.push({ pathname: '/planner', params });
+    else router.setParams(params);
     rememberOrigin(ends.to);
   }
 
@@ -43,14 +50,7 @@ export function PlannerScreen() {
 
   const band = (
     <>
-      {hasTray ? null : (
-        <View style={styles.title}>
-          <Copy role="heading" size="pageTitle" ink="onBand">
-            {t('app.name')}
-          </Copy>
-          <Copy ink="onBand">{t('app.tagline')}</Copy>
-        </View>
-      )}
+      <BandHeading title={t('common.planTrip')} onBack={isRoot ? undefined : goBack} />
       <TripCard ends={ends} onChoose={choose} onSwap={swap} />
     </>
   );
@@ -86,6 +86,5 @@ export function PlannerScreen() {
 }
 
 const styles = StyleSheet.create({
-  title: { gap: 4, paddingHorizontal: 8, paddingBottom: 8 },
   smallPrint: { gap: 12, padding: 8 },
 });

@@ -9,7 +9,7 @@ import { StationList } from '../components/search/StationList';
 import type { Station } from '../core/network/types';
 import { withRecentStation } from '../core/storage/records';
 import { useStationSearch } from '../hooks/useStationSearch';
-import { backToPlanner, toParams, useTripLink } from '../hooks/useTripLink';
+import { goBack, toParams, useTripLink } from '../hooks/useTripLink';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useRecordStore } from '../providers/StorageProvider';
 
@@ -18,11 +18,17 @@ export function SearchScreen() {
   const { lookup } = useNetwork();
   const store = useRecordStore();
   const { ends } = useTripLink();
-  const end = useLocalSearchParams().end === 'from' ? 'from' : 'to';
+  const params = useLocalSearchParams();
+  // Without an end of a trip to fill, the search is the map's.
+  const end = params.end === 'from' || params.end === 'to' ? params.end : 'station';
   const { query, setQuery, isBlank, stations } = useStationSearch();
 
   function select(station: Station): void {
-    router.dismissTo({ pathname: '/', params: toParams({ ...ends, [end]: station }) });
+    if (end === 'station') {
+      router.replace({ pathname: '/station', params: { id: station.id } });
+    } else {
+      router.dismissTo({ pathname: '/planner', params: toParams({ ...ends, [end]: station }) });
+    }
     void store.update('recentStationIds', (ids) => withRecentStation(ids, station.id));
     if (end === 'from') void store.update('lastFromStationId', () => station.id);
   }
@@ -35,7 +41,7 @@ export function SearchScreen() {
     <BandPage
       band={
         <>
-          <BandHeading title={t(`search.${end}`)} onBack={() => backToPlanner(ends)} />
+          <BandHeading title={t(`search.${end}`)} onBack={goBack} />
           <SearchField value={query} onChange={setQuery} onSubmit={selectFirst} />
         </>
       }

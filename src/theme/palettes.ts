@@ -16,6 +16,7 @@ export type Palette = {
   scrim: string;
   shadow: string;
   tones: Record<Tone, { fill: string; border: string; text: string }>;
+  map: { ground: string; zoneEven: string; zoneOdd: string; zoneLabel: string; ringFill: string };
 };
 
 export const LIGHT: Palette = {
@@ -39,6 +40,13 @@ export const LIGHT: Palette = {
     severe: { fill: '#fee2e2', border: '#fca5a5', text: '#991b1b' },
     info: { fill: '#dbeafe', border: '#93c5fd', text: '#1e3a8a' },
   },
+  map: {
+    ground: '#f6f2ee',
+    zoneEven: '#efebe7',
+    zoneOdd: '#ffffff',
+    zoneLabel: '#70625c',
+    ringFill: '#ffffff',
+  },
 };
 
 export const DARK: Palette = {
@@ -61,5 +69,12 @@ export const DARK: Palette = {
     warning: { fill: '#332a0b', border: '#6b5a1c', text: '#f5df91' },
     severe: { fill: '#3a1515', border: '#7d2b2b', text: '#fcb9b9' },
     info: { fill: '#15233d', border: '#2d4a80', text: '#b7d3fd' },
+  },
+  map: {
+    ground: '#151211',
+    zoneEven: '#231f1d',
+    zoneOdd: '#181514',
+    zoneLabel: '#9a8e87',
+    ringFill: '#151211',
   },
 };

@@ -16,3 +16,6 @@ export const TYPE = {
   badge: { fontSize: 14, fontWeight: '700' },
   caption: { fontSize: 12 },
 } satisfies Record<string, TextStyle>;
+
+/** The most of the screen's height that a sheet covers. */
+export const SHEET_SHARE = 0.55;

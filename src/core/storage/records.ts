@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { Viewport } from '../diagram/types';
 
 /** Raise it, with a tested migration, whenever a released record changes shape. */
 export const FORMAT_VERSION = 1;
@@ -6,12 +7,19 @@ export const FORMAT_VERSION = 1;
 const MAX_RECENT_STATIONS = 10;
 
 /** Each record is stored under a key of its own, so that damage to one spares the others. */
-export type Records = { lastFromStationId: string | null; recentStationIds: string[] };
+export type Records = {
+  lastFromStationId: string | null;
+  recentStationIds: string[];
+  viewport: Viewport | null;
+};
 
 export type RecordName = keyof Records;
 
 export const RECORD_SCHEMAS: { [Name in RecordName]: z.ZodMiniType<Records[Name]> } = {
   lastFromStationId: z.nullable(z.string()),
+  viewport: z.nullable(
+    z.object({ centre: z.object({ x: z.number(), y: z.number() }), zoom: z.number() }),
+  ),
   // A damaged entry is dropped alone.
   recentStationIds: z.pipe(
     z.array(z.unknown()),
@@ -19,7 +27,11 @@ export const RECORD_SCHEMAS: { [Name in RecordName]: z.ZodMiniType<Records[Name]
   ),
 };
 
-export const EMPTY_RECORDS: Records = { lastFromStationId: null, recentStationIds: [] };
+export const EMPTY_RECORDS: Records = {
+  lastFromStationId: null,
+  recentStationIds: [],
+  viewport: null,
+};
 
 export function withRecentStation(stationIds: string[], stationId: string): string[] {
   return [stationId, ...stationIds.filter((id) => id !== stationId)].slice(0, MAX_RECENT_STATIONS);

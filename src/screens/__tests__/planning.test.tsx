@@ -13,7 +13,7 @@ async function choose(end: 'From' | 'To', station: string) {
 beforeEach(() => AsyncStorage.clear());
 
 it('plans a trip, shows its steps and stops, and goes back', async () => {
-  await renderRouter('./app');
+  await renderRouter('./app', { initialUrl: '/planner' });
   await choose('From', 'Brixton');
   await choose('To', 'Oval');
   await press(/^Fastest/);
@@ -25,14 +25,14 @@ it('plans a trip, shows its steps and stops, and goes back', async () => {
 
 it('starts from the last origin, and asks for two different stations', async () => {
   await AsyncStorage.setItem('tunnelwise.lastFromStationId', '{"version":1,"value":"HUBBAN"}');
-  await renderRouter('./app');
+  await renderRouter('./app', { initialUrl: '/planner' });
   await screen.findByRole('button', { name: 'From: Bank' });
   await choose('To', 'Bank');
   expect(await screen.findByText('Choose two different stations')).toBeVisible();
 });
 
 it('shows a failed save', async () => {
-  await renderRouter('./app');
+  await renderRouter('./app', { initialUrl: '/planner' });
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('full'));
   await choose('To', 'Bank');
   expect(await screen.findByText(/could not be saved/)).toBeVisible();
@@ -41,4 +41,17 @@ it('shows a failed save', async () => {
 it('explains a link to an unknown station', async () => {
   await renderRouter('./app', { initialUrl: '/journey?from=nowhere&to=HUBBAN' });
   expect(await screen.findByText(/does not know/)).toBeVisible();
+});
+
+it('finds a station from the map and routes to it', async () => {
+  await renderRouter('./app');
+  const map = await screen.findByRole('img', { name: /^Diagram/ });
+  await fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 800 } } });
+  expect(screen.getByTestId('diagram', { includeHiddenElements: true })).toBeOnTheScreen();
+  await press('Find a station');
+  await fireEvent.changeText(await screen.findByLabelText('Station name'), 'archway');
+  await press(/^Archway, /);
+  expect(await screen.findByText('Zones 2 and 3')).toBeVisible();
+  await press('Route');
+  expect(await screen.findByRole('button', { name: 'To: Archway' })).toBeVisible();
 });

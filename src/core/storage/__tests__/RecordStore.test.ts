@@ -8,6 +8,7 @@ const ORIGIN = 'tunnelwise.lastFromStationId';
 const VERSION_1 = {
   [RECENT]: '{"version":1,"value":["HUBBAN"]}',
   [ORIGIN]: '{"version":1,"value":"HUBBRX"}',
+  'tunnelwise.viewport': '{"version":1,"value":{"centre":{"x":10,"y":20},"zoom":2}}',
 };
 
 function device(items: Record<string, string>) {
@@ -40,6 +41,7 @@ it('opens the first stored format', async () => {
   expect(await saved(device(VERSION_1))).toEqual({
     recentStationIds: ['HUBBAN'],
     lastFromStationId: 'HUBBRX',
+    viewport: { centre: { x: 10, y: 20 }, zoom: 2 },
   });
 });
 
@@ -85,5 +87,9 @@ it('reports a failed write, and retries it with the next', async () => {
   expect(store.getState().problem).toBe('unsaved');
   disk.failsToWrite = false;
   await store.update('lastFromStationId', () => 'b');
-  expect(await saved(disk)).toEqual({ recentStationIds: ['a'], lastFromStationId: 'b' });
+  expect(await saved(disk)).toEqual({
+    recentStationIds: ['a'],
+    lastFromStationId: 'b',
+    viewport: null,
+  });
 });

@@ -1,0 +1,114 @@
+import { expect, test } from '@playwright/test';
+import { cards, field, planTrip, searchBox, stationRow } from './support/app';
+import { drag, drawing, mapMiddle, pinchOpen, viewport } from './support/map';
+
+const SIZES = {
+  phone: { width: 390, height: 844 },
+  folded: { width: 344, height: 882 },
+  unfolded: { width: 690, height: 829 },
+  tablet: { width: 1180, height: 820 },
+};
+const BLANK_TILE = '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>';
+
+test.beforeEach(({ context }) =>
+  context.route('https://tile.openstreetmap.org/**', (route) =>
+    route.fulfill({ contentType: 'image/svg+xml', body: BLANK_TILE }),
+  ),
+);
+
+for (const [name, size] of Object.entries(SIZES)) {
+  test.describe(name, () => {
+    test.use({ viewport: size });
+
+    test('check 1, offline planning: options with times and a map highlight', async ({
+      page,
+      context,
+    }) => {
+      await page.goto('/', { waitUntil: 'networkidle' });
+      await context.setOffline(true);
+      if (size.width < 600) await page.getByRole('button', { name: 'Plan a trip' }).click();
+      await planTrip(page, 'Brixton', 'Angel');
+      await expect(cards(page).first()).toHaveAccessibleName(/^Fastest.*\d+ min, 1 change/);
+      expect([2, 3]).toContain(await cards(page).count());
+      await cards(page).first().click();
+      await expect(drawing(page).getByTestId('diagram-route')).toContainText('Angel');
+    });
+
+    test('check 2, search: listed before the key is released, prefixes first', async ({ page }) => {
+      await page.goto('/');
+      await page.getByRole('button', { name: 'Find a station' }).click();
+      await searchBox(page).pressSequentially('ha');
+      await page.keyboard.down('m');
+      const names = await page.getByRole('button', { name: /, / }).allInnerTexts();
+      await page.keyboard.up('m');
+      expect(names[0]).toMatch(/^Hammersmith/);
+      const isPrefix = names.map((text) => text.startsWith('Ham'));
+      expect(isPrefix.indexOf(false)).toBe(isPrefix.lastIndexOf(true) + 1);
+
+      await stationRow(page, 'Hammersmith').click();
+      await expect(page.getByText('Zone 2')).toBeVisible();
+      await expect(drawing(page).getByText('Hammersmith', { exact: true })).toBeInViewport();
+    });
+
+    test('check 11, fold continuity: the centre and zoom last, over a restart too', async ({
+      page,
+    }) => {
+      await page.goto('/');
+      const start = await viewport(page);
+      await pinchOpen(page);
+      await expect.poll(async () => (await viewport(page)).zoom).toBeGreaterThan(start.zoom * 1.3);
+      const zoomed = await viewport(page);
+      await drag(page, -120, 0);
+      await expect.poll(async () => (await viewport(page)).x).toBeGreaterThan(zoomed.x + 20);
+      const moved = await viewport(page);
+
+      const unfolds = size.width < 600;
+      await page.setViewportSize(unfolds ? SIZES.unfolded : SIZES.folded);
+      await expect(field(page, 'From')).toBeVisible({ visible: unfolds });
+      await expect.poll(() => viewport(page)).toEqual(moved);
+      await page.reload();
+      await expect.poll(() => viewport(page)).toEqual(moved);
+    });
+  });
+}
+
+test('the wheel and a double tap zoom, and the surface stays near the screen in size', async ({
+  page,
+}) => {
+  await page.goto('/');
+  const { x, y } = await mapMiddle(page);
+  await viewport(page);
+  await page.mouse.dblclick(x, y, { delay: 30 });
+  await expect.poll(async () => (await viewport(page)).zoom).toBe(2);
+  expect((await drawing(page).boundingBox())!.width).toBeLessThan(390 * 2);
+  await page.mouse.wheel(0, 5000);
+  await expect.poll(async () => (await viewport(page)).zoom).toBeLessThan(0.2);
+});
+
+test('a tap opens the station card, whose Route fills To', async ({ page, context }) => {
+  await page.goto('/');
+  await viewport(page);
+  const { x, y } = await mapMiddle(page);
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByRole('heading', { name: 'Oxford Circus' })).toBeVisible();
+  await expect(page.getByRole('link', { name: '© OpenStreetMap contributors' })).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText('Map needs a connection')).toBeVisible();
+  await page.getByRole('button', { name: 'Route' }).click();
+  await expect(field(page, 'To')).toHaveAccessibleName('To: Oxford Circus');
+});
+
+test('failed tiles leave the rest of the card', async ({ page }) => {
+  await page.route('https://tile.openstreetmap.org/**', (route) => route.abort());
+  await page.goto('/station?id=910GSHENFLD');
+  await expect(page.getByText('Map needs a connection')).toBeVisible();
+  await expect(page.getByText('Outside the fare zones')).toBeVisible();
+});
+
+test('a fold keeps the open journey', async ({ page }) => {
+  await page.goto('/journey?from=HUBBRX&to=HUBKGX');
+  await expect(page.getByText('Get off at King')).toBeVisible();
+  await page.setViewportSize(SIZES.unfolded);
+  await expect(page.getByText('Get off at King')).toBeVisible();
+  await expect(drawing(page).getByTestId('diagram-route')).toContainText('Brixton');
+});

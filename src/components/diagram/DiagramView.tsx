@@ -1,0 +1,181 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { stationNear } from '../../core/diagram/geometry';
+import { LINE_WIDTH } from '../../core/diagram/metrics';
+import type { Box, Diagram, Point, Viewport } from '../../core/diagram/types';
+import {
+  boxAround,
+  clampViewport,
+  framing,
+  toMapPoint,
+  zoomedAt,
+  type Size,
+} from '../../core/diagram/viewport';
+import type { Lookup } from '../../core/network/lookup';
+import { TOUCH_TARGET } from '../../theme/sizes';
+import { usePalette } from '../../theme/usePalette';
+import { Drawing, type Scene } from './Drawing';
+import { Tracks, Zones } from './layers';
+import { Surface } from './Surface';
+import { useMapGestures } from './useMapGestures';
+import { useWheel } from './useWheel';
+
+/** Drawn beyond each edge, in points. More would risk a bitmap too large for Android. */
+const OVERSCAN = 160;
+/** The width in points of the rough whole map that shows beyond the drawn surface mid-gesture. */
+const UNDERLAY_WIDTH = 700;
+
+/** A part of the map to bring into view, clear of the insets. */
+export type Focus = { box: Box; insets: Box };
+
+type Props = {
+  diagram: Diagram;
+  lookup: Lookup;
+  scene: Scene;
+  /** Read once. Without one, the map opens on `focus`. */
+  initialViewport: Viewport | null;
+  focus: Focus | null;
+  onSettle?: (viewport: Viewport) => void;
+  onStationPress?: (stationId: string) => void;
+};
+
+export function DiagramView(props: Props) {
+  const { t } = useTranslation();
+  const { map } = usePalette();
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      role="img"
+      accessible
+      aria-label={t(props.scene.route ? 'map.routeLabel' : 'map.label')}
+      style={[styles.frame, { backgroundColor: map.ground }]}
+      // A screen covered by another reports no size, and should keep its last.
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.height > 0)
+          setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {size ? <Canvas {...props} size={size} /> : null}
+    </View>
+  );
+}
+
+function Canvas({
+  diagram,
+  lookup,
+  scene,
+  initialViewport,
+  focus,
+  size,
+  onSettle,
+  onStationPress,
+}: Props & { size: Size }) {
+  const { bounds } = diagram;
+  const framed = ({ box, insets }: Focus): Viewport =>
+    clampViewport(framing(box, size, insets), bounds, size);
+  const [drawn, setDrawn] = useState(() =>
+    initialViewport ? clampViewport(initialViewport, bounds, size) : framed(focus!),
+  );
+  const camera = useSharedValue(drawn);
+
+  function settle(): void {
+    const viewport = camera.get();
+    setDrawn(viewport);
+    onSettle?.(viewport);
+  }
+
+  function glideTo(viewport: Viewport): void {
+    camera.set(
+      withTiming(viewport as never, { duration: 220 }, (isFinished) => {
+        'worklet';
+        if (isFinished) scheduleOnRN(settle);
+      }),
+    );
+  }
+
+  const show = useEffectEvent((wanted: Focus) => glideTo(framed(wanted)));
+  useEffect(() => {
+    if (focus) show(focus);
+  }, [focus]);
+
+  const zoomed = (factor: number, at: Point): Viewport =>
+    zoomedAt(camera.get(), factor, at, bounds, size);
+  const gesture = useMapGestures({
+    camera,
+    bounds,
+    size,
+    onSettle: settle,
+    onDoubleTap: (at) => glideTo(zoomed(2, at)),
+    onTap: (at) => {
+      const viewport = camera.get();
+      const stationId = stationNear(
+        diagram,
+        toMapPoint(viewport, size, at),
+        TOUCH_TARGET / 2 / viewport.zoom,
+      );
+      if (stationId) onStationPress?.(stationId);
+    },
+  });
+  const wheelTarget = useRef<ViewInstance>(null);
+  useWheel(wheelTarget, (factor, at) => camera.set(zoomed(factor, at)), settle);
+
+  const cameraStyle = useAnimatedStyle(() => {
+    const { centre, zoom } = camera.get();
+    return {
+      transform: [
+        { translateX: -centre.x * zoom },
+        { translateY: -centre.y * zoom },
+        { scale: zoom },
+      ],
+    };
+  });
+  const area = boxAround([
+    toMapPoint(drawn, size, [-OVERSCAN, -OVERSCAN]),
+    toMapPoint(drawn, size, [size.width + OVERSCAN, size.height + OVERSCAN]),
+  ]);
+
+  return (
+    <View ref={wheelTarget} aria-hidden style={styles.frame}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.frame}>
+          <Animated.View style={[styles.camera, cameraStyle]}>
+            <Surface area={bounds} zoom={UNDERLAY_WIDTH / (bounds.right - bounds.left)}>
+              <Zones zones={diagram.zones} />
+              <Tracks
+                tracks={scene.route?.tracks ?? diagram.tracks}
+                lines={lookup.lines}
+                width={LINE_WIDTH}
+              />
+            </Surface>
+            {/* A browser keeps a layer's first resolution, so each zoom gets a new one. */}
+            <Surface key={drawn.zoom} area={area} zoom={drawn.zoom} testID="diagram">
+              <Drawing
+                diagram={diagram}
+                lookup={lookup}
+                scene={scene}
+                area={area}
+                zoom={drawn.zoom}
+              />
+            </Surface>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', userSelect: 'none' },
+  camera: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    width: 0,
+    height: 0,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,138 @@
+import { Circle, G, Rect, Text } from 'react-native-svg';
+import { overlaps, type RouteShape } from '../../core/diagram/geometry';
+import { LABEL_SIZE, LINE_WIDTH, ZONE_LABEL_SIZE } from '../../core/diagram/metrics';
+import type { Box, Diagram } from '../../core/diagram/types';
+import type { Lookup } from '../../core/network/lookup';
+import { MAP_FONT } from '../../theme/fonts';
+import { usePalette } from '../../theme/usePalette';
+import { Labels, Markers, Tracks, Walks, Zones } from './layers';
+
+/** Below this many points, labels are specks that cost more to draw than they tell. */
+const SMALLEST_LABEL = 4.5;
+/** Below this zoom, a route's ends get labels of their own, large enough to read. */
+const READABLE_ZOOM = 0.75;
+
+export type Scene = { route?: RouteShape; selectedStationId?: string };
+
+/** Everything within `area` of the map, for a surface drawn at `zoom`. */
+export function Drawing({
+  diagram,
+  lookup,
+  scene: { route, selectedStationId },
+  area,
+  zoom,
+}: {
+  diagram: Diagram;
+  lookup: Lookup;
+  scene: Scene;
+  area: Box;
+  zoom: number;
+}) {
+  const palette = usePalette();
+  const { lines } = lookup;
+  const labels =
+    zoom * LABEL_SIZE < SMALLEST_LABEL
+      ? []
+      : diagram.labels.filter(({ box }) => overlaps(box, area));
+  const isOnRoute = ({ stationId }: { stationId: string }): boolean =>
+    route?.stationIds.includes(stationId) ?? false;
+  const selected = selectedStationId ? lookup.station(selectedStationId) : null;
+  const ground = {
+    x: area.left,
+    y: area.top,
+    width: area.right - area.left,
+    height: area.bottom - area.top,
+    fill: palette.map.ground,
+  };
+
+  return (
+    <>
+      <Rect {...ground} />
+      <Zones zones={diagram.zones} />
+      {diagram.zoneLabels.map(({ zone, x, y }, index) => (
+        <Text
+          key={index}
+          x={x}
+          y={y}
+          textAnchor="middle"
+          fontFamily={MAP_FONT}
+          fontSize={ZONE_LABEL_SIZE}
+          fill={palette.map.zoneLabel}
+        >
+          {zone}
+        </Text>
+      ))}
+      {selected ? (
+        <Circle cx={selected.mapX} cy={selected.mapY} r={20} fill={palette.text} opacity={0.2} />
+      ) : null}
+      <Tracks tracks={diagram.tracks} lines={lines} width={Math.max(LINE_WIDTH, 1 / zoom)} />
+      <Walks walks={diagram.walks} width={2} />
+      <Markers markers={diagram.markers} lines={lines} />
+      <Labels labels={labels} />
+      {route ? (
+        <G testID="diagram-route">
+          <Rect {...ground} opacity={0.82} />
+          <Tracks
+            tracks={route.tracks}
+            lines={lines}
+            width={Math.max(LINE_WIDTH, LINE_WIDTH / zoom)}
+          />
+          <Walks walks={route.walks} width={Math.max(2, 2 / zoom)} />
+          <Markers markers={diagram.markers.filter(isOnRoute)} lines={lines} />
+          {zoom < READABLE_ZOOM ? (
+            <RouteEnds stationIds={route.endIds} lookup={lookup} zoom={zoom} area={area} />
+          ) : (
+            <Labels labels={labels.filter(isOnRoute)} />
+          )}
+        </G>
+      ) : null}
+    </>
+  );
+}
+
+/** Rings where a route starts, changes and ends, and names at its two ends, at any zoom. */
+function RouteEnds({
+  stationIds,
+  lookup,
+  zoom,
+  area,
+}: {
+  stationIds: string[];
+  lookup: Lookup;
+  zoom: number;
+  area: Box;
+}) {
+  const { text, map } = usePalette();
+  const stations = stationIds.map(lookup.station);
+  const [upper, lower] = [stations[0], stations[stations.length - 1]].sort(
+    (a, b) => a.mapY - b.mapY,
+  );
+  return (
+    <>
+      {stations.map(({ id, mapX, mapY }) => (
+        <Circle
+          key={id}
+          cx={mapX}
+          cy={mapY}
+          r={4 / zoom}
+          fill={map.ringFill}
+          stroke={text}
+          strokeWidth={2 / zoom}
+        />
+      ))}
+      {[upper, lower].map(({ id, name, mapX, mapY }) => (
+        <Text
+          key={id}
+          x={mapX}
+          y={mapY + (id === upper.id ? -9 : 18) / zoom}
+          textAnchor={mapX < (area.left + area.right) / 2 ? 'start' : 'end'}
+          fontFamily={MAP_FONT}
+          fontSize={13 / zoom}
+          fill={text}
+        >
+          {name}
+        </Text>
+      ))}
+    </>
+  );
+}
