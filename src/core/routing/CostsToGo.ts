@@ -1,11 +1,13 @@
 import FlatQueue from 'flatqueue';
 import type { Graph, Node, StationNode } from './graph';
+import { leastCostBetween } from './landmarks';
 
 export const UNREACHED = 2 ** 29;
 
 /**
  * Dijkstra's search, backwards from the destination: the least cost still to go from every
- * platform. It stops as soon as it may, and `settle` takes it further when more is wanted.
+ * platform. Platforms towards the origin go first. It stops as soon as it may, and
+ * `settle` takes it further when more is wanted.
  *
  * Trains and changes alternate, so each platform has two costs: on getting off there, and on
  * boarding there. Only the second kind is queued, and only where a change leads to it.
@@ -17,6 +19,8 @@ export class CostsToGo {
   best = UNREACHED;
 
   private readonly aboard: Int32Array;
+  /** For each station, a cost that getting there cannot beat; -1 until it is needed. */
+  private readonly fromOrigin: Int32Array;
   private readonly queue = new FlatQueue<Node>();
 
   /** `changeWeight` is added for each change: large, it makes the search avoid changes first. */
@@ -29,22 +33,24 @@ export class CostsToGo {
     this.onArrival = new Int32Array(graph.nodes.length).fill(UNREACHED);
     this.onBoarding = new Int32Array(graph.nodes.length).fill(UNREACHED);
     this.aboard = new Int32Array(graph.callCount).fill(UNREACHED);
+    this.fromOrigin = new Int32Array(graph.stations.size).fill(-1);
 
     const [wholeStation] = destination.nodes;
     this.onBoarding[wholeStation.index] = 0;
-    this.queue.push(wholeStation, 0);
+    this.enqueue(wholeStation, 0);
     for (const node of destination.nodes) this.arriveAt(node, 0);
     this.settle(0);
   }
 
   /** Makes exact every cost that a route up to `slack` dearer than the best could need. */
   settle(slack: number): void {
-    const { queue, onArrival, onBoarding, changeWeight } = this;
+    const { queue, fromOrigin, onArrival, onBoarding, changeWeight } = this;
     while (queue.length > 0) {
-      const cost = queue.peekValue()!;
-      if (cost > this.best + slack) return;
-      const { index, linksIn } = queue.pop()!;
-      if (cost > onBoarding[index]) continue;
+      const estimate = queue.peekValue()!;
+      if (estimate > this.best + slack) return;
+      const { index, station, linksIn } = queue.pop()!;
+      const cost = onBoarding[index];
+      if (estimate > cost + fromOrigin[station.index]) continue;
       for (let i = 0; i < linksIn.length; i++) {
         const link = linksIn[i];
         const total = cost + link.cost + changeWeight;
@@ -53,10 +59,17 @@ export class CostsToGo {
     }
   }
 
+  private enqueue(node: Node, cost: number): void {
+    const { fromOrigin } = this;
+    const { index } = node.station;
+    if (fromOrigin[index] < 0) fromOrigin[index] = leastCostBetween(this.origin, node.station);
+    this.queue.push(node, cost + fromOrigin[index]);
+  }
+
   /** Runs back along every service that arrives here, until it meets a cheaper way of riding it. */
   private arriveAt(node: Node, cost: number): void {
     const { aboard, onBoarding, origin } = this;
-    const { arrivals } = node;
+    const arrivals = node.routedArrivals;
     this.onArrival[node.index] = cost;
     if (node.station === origin && cost < this.best && !node.platform) this.best = cost;
 
@@ -70,7 +83,7 @@ export class CostsToGo {
         const boarding = call.node;
         if (total >= onBoarding[boarding.index]) continue;
         onBoarding[boarding.index] = total;
-        if (boarding.linksIn.length > 0) this.queue.push(boarding, total);
+        if (boarding.linksIn.length > 0) this.enqueue(boarding, total);
         if (boarding.station === origin && total < this.best) this.best = total;
       }
     }

@@ -35,8 +35,8 @@ export function alternativeRoute(costs: CostsToGo, cards: Leg[]): Leg | null {
   }
 
   function judge(leg: Leg): string | null {
-    if (isNeedless(leg)) return null;
     const before = courseOf(leg.previous).stations;
+    if (turnsBack(leg, before) || isNeedless(leg)) return null;
     const { stations, checksum, lines } = courseOf(leg);
     for (let i = before.length; i < stations.length; i++) {
       if (before.includes(stations[i])) return null;
@@ -52,6 +52,17 @@ export function alternativeRoute(costs: CostsToGo, cards: Leg[]): Leg | null {
     if (cards.map(courseOf).every(differs)) return route;
   }
   return null;
+}
+
+/** Whether a change leads only to trains that go straight back, which spares trying each. */
+function turnsBack({ link, end }: Leg, visited: StationNode[]): boolean {
+  return (
+    link !== null &&
+    end.platform !== null &&
+    end.routedDepartures.every(({ next, passes }) =>
+      visited.includes(passes[0] ?? next!.node.station),
+    )
+  );
 }
 
 function extend(course: Course, { ride, start, end }: Leg): Course {

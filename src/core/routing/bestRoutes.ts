@@ -1,4 +1,5 @@
 import { CostsToGo } from './CostsToGo';
+import { directRides } from './directRides';
 import { MINUTE, type Graph } from './graph';
 import { routesInOrder, type Judge, type Leg } from './routesInOrder';
 
@@ -28,7 +29,9 @@ export function fastestRoute(costs: CostsToGo): Leg {
 /** The least (changes, minutes): `fastest` itself unless some route has fewer changes. */
 export function fewestChangesRoute(graph: Graph, quickest: CostsToGo, fastest: Leg): Leg {
   if (fastest.changes === 0) return fastest;
-  const costs = new CostsToGo(graph, quickest.origin, quickest.destination, AVOID_CHANGES);
+  const { origin, destination } = quickest;
+  if (fastest.changes === 1 && directRides(origin, destination).length === 0) return fastest;
+  const costs = new CostsToGo(graph, origin, destination, AVOID_CHANGES);
   if (costs.best >= fastest.changes * AVOID_CHANGES) return fastest;
   const [route] = routesInOrder(costs, 0, byPlaceAndChanges);
   return route;

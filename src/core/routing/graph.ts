@@ -1,4 +1,5 @@
 import type { Edge, Footpath, Network, Platform } from '../network/types';
+import { measureLandmarks } from './landmarks';
 
 /** Costs are whole hundredths of a minute, so that sums are exact and ties are real. */
 export const MINUTE = 100;
@@ -12,13 +13,21 @@ export type Node = {
   index: number;
   station: StationNode;
   platform: Platform | null;
-  arrivals: Call[];
+  /** Calls of the services that the search rides: none that is only a part of another. */
+  routedArrivals: Call[];
+  routedDepartures: Call[];
   departures: Call[];
   linksIn: Link[];
   linksOut: Link[];
 };
 
-export type StationNode = { index: number; id: string; nodes: Node[]; calls: Call[] };
+export type StationNode = {
+  index: number;
+  id: string;
+  nodes: Node[];
+  calls: Call[];
+  landmarkCosts: number[];
+};
 
 /** One stop of one service. A ride follows `next`, so it can never switch trains unnoticed. */
 export type Call = {
@@ -60,7 +69,8 @@ export function buildGraph(network: Network): Graph {
       index: nodes.size,
       station,
       platform,
-      arrivals: [],
+      routedArrivals: [],
+      routedDepartures: [],
       departures: [],
       linksIn: [],
       linksOut: [],
@@ -69,7 +79,7 @@ export function buildGraph(network: Network): Graph {
     station.nodes.push(node);
   };
   network.stations.forEach(({ id }, index) => {
-    const station = { index, id, nodes: [], calls: [] };
+    const station = { index, id, nodes: [], calls: [], landmarkCosts: [] };
     stations.set(id, station);
     addNode(id, station, null);
   });
@@ -79,6 +89,8 @@ export function buildGraph(network: Network): Graph {
 
   const callCount = addCalls(network, nodes, stations);
   for (const footpath of [...network.transfers, ...network.walks]) addLinks(footpath, nodes);
+  for (const node of nodes.values()) node.departures.filter(isWorthRouting).forEach(addToSearch);
+  measureLandmarks([...stations.values()]);
   return { stations, nodes: [...nodes.values()], callCount };
 }
 
@@ -123,7 +135,6 @@ function addCalls(
 
     const time = call.time + Math.round(edge.runMinutes * MINUTE);
     call = call.next = addCall(edge.toPlatformId, call.run, call, time);
-    call.node.arrivals.push(call);
   }
   return count;
 }
@@ -138,5 +149,24 @@ function addLinks(footpath: Footpath, nodes: Map<string, Node>): void {
       from.linksOut.push(link);
       to.linksIn.push(link);
     }
+  }
+}
+
+/** Whether this call starts a service that does not merely run part of a longer one. */
+function isWorthRouting(first: Call): boolean {
+  const covers = (other: Call | null, call: Call | null): boolean =>
+    call === null || (other?.node === call.node && covers(other.next, call.next));
+  return (
+    first.previous === null &&
+    !first.node.departures.some(
+      (other) => other.run.length > first.run.length && covers(other, first),
+    )
+  );
+}
+
+function addToSearch(first: Call): void {
+  for (let call = first; call.next !== null; call = call.next) {
+    call.node.routedDepartures.push(call);
+    call.next.node.routedArrivals.push(call.next);
   }
 }

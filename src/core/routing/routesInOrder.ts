@@ -42,7 +42,7 @@ export function* routesInOrder(costs: CostsToGo, slack: number, judge: Judge): G
     const before = previous?.cost ?? 0;
     const weight = changes * changeWeight;
     const tieBreak = (previous?.tieBreak ?? 0) + platformTieBreak(start, onBoarding[start.index]);
-    for (const board of start.departures) {
+    for (const board of start.routedDepartures) {
       for (let alight = board.next; alight !== null; alight = alight.next) {
         const end = alight.node;
         const cost = before + alight.time - board.time;
