@@ -36,7 +36,7 @@ export function alternativeRoute(costs: CostsToGo, cards: Leg[]): Leg | null {
 
   function judge(leg: Leg): string | null {
     const before = courseOf(leg.previous).stations;
-    if (turnsBack(leg, before) || isNeedless(leg)) return null;
+    if (turnsBack(leg, before) || isNeedless(leg, costs)) return null;
     const { stations, checksum, lines } = courseOf(leg);
     for (let i = before.length; i < stations.length; i++) {
       if (before.includes(stations[i])) return null;
@@ -88,21 +88,34 @@ function strays(course: Course, other: Course): boolean {
   );
 }
 
-/** Whether one walk, or one train of a line already in use, would replace the last few legs. */
-function isNeedless(last: Leg): boolean {
-  const to = last.end.station;
-  if (last.start.station === to) return false;
-  let lines = last.ride?.board.trackLines ?? 0;
-  for (let leg = last.previous; leg; leg = leg.previous) {
+/** Whether the legs up to `leg` hold a change that saves too little, or are bound to lead to one. */
+function isNeedless(leg: Leg, { destination, onArrival }: CostsToGo): boolean {
+  const to = leg.end.station;
+  if (leg.start.station === to) return false;
+  const lines = leg.ride?.board.trackLines ?? 0;
+  if (hasShortcut(leg.previous, to, leg.cost, lines)) return true;
+  const goesOn = leg.ride !== null && to !== destination;
+  return goesOn && hasShortcut(leg, destination, leg.cost + onArrival[leg.end.index], 0);
+}
+
+/** Whether one walk, or one train of a line in use, gets from the start of some leg to `to` in time. */
+function hasShortcut(
+  last: Leg | null,
+  to: StationNode,
+  arrival: number,
+  laterLines: number,
+): boolean {
+  let lines = laterLines;
+  for (let leg = last; leg; leg = leg.previous) {
     lines |= leg.ride?.board.trackLines ?? 0;
     const from = leg.start.station;
     if (from === leg.end.station) continue;
-    const limit = last.cost - (leg.previous?.cost ?? 0) + WORTHWHILE_SAVING;
-    const replaced =
+    const limit = arrival - (leg.previous?.cost ?? 0) + WORTHWHILE_SAVING;
+    const exists =
       directRides(from, to).some(
         (ride) => ride.board.run.lineBit & lines && rideCost(ride) <= limit,
       ) || from.nodes[0].linksOut.some((link) => link.to === to.nodes[0] && link.cost <= limit);
-    if (replaced) return true;
+    if (exists) return true;
   }
   return false;
 }

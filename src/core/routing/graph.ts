@@ -26,6 +26,8 @@ export type StationNode = {
   id: string;
   nodes: Node[];
   calls: Call[];
+  /** A bit for each line that calls here. */
+  lines: number;
   landmarkCosts: number[];
 };
 
@@ -79,7 +81,7 @@ export function buildGraph(network: Network): Graph {
     station.nodes.push(node);
   };
   network.stations.forEach(({ id }, index) => {
-    const station = { index, id, nodes: [], calls: [], landmarkCosts: [] };
+    const station = { index, id, nodes: [], calls: [], lines: 0, landmarkCosts: [] };
     stations.set(id, station);
     addNode(id, station, null);
   });
@@ -116,6 +118,7 @@ function addCalls(
       trackLines: run.lineBit,
     };
     node.station.calls.push(call);
+    node.station.lines |= run.lineBit;
     run.length++;
     return call;
   };

@@ -41,16 +41,20 @@ export function* routesInOrder(costs: CostsToGo, slack: number, judge: Judge): G
     const changes = previous?.changes ?? 0;
     const before = previous?.cost ?? 0;
     const weight = changes * changeWeight;
+    if (before + weight + onBoarding[start.index] > limit) return;
     const tieBreak = (previous?.tieBreak ?? 0) + platformTieBreak(start, onBoarding[start.index]);
     for (const board of start.routedDepartures) {
       for (let alight = board.next; alight !== null; alight = alight.next) {
         const end = alight.node;
         const cost = before + alight.time - board.time;
         const total = cost + weight + onArrival[end.index];
-        if (total > limit) continue;
-        const ride = { board, alight };
-        const leg = { previous, ride, link: null, start, end, cost, changes, tieBreak };
-        queue.push(leg, total + tieBreak);
+        if (total <= limit) {
+          const ride = { board, alight };
+          const leg = { previous, ride, link: null, start, end, cost, changes, tieBreak };
+          queue.push(leg, total + tieBreak);
+        }
+        // Staying aboard cannot beat the best train from here.
+        if (cost + weight + onBoarding[end.index] > limit) break;
       }
     }
   }
