@@ -26,8 +26,6 @@ export type StationNode = {
   id: string;
   nodes: Node[];
   calls: Call[];
-  /** A bit for each line that calls here. */
-  lines: number;
   landmarkCosts: number[];
 };
 
@@ -81,7 +79,7 @@ export function buildGraph(network: Network): Graph {
     station.nodes.push(node);
   };
   network.stations.forEach(({ id }, index) => {
-    const station = { index, id, nodes: [], calls: [], lines: 0, landmarkCosts: [] };
+    const station = { index, id, nodes: [], calls: [], landmarkCosts: [] };
     stations.set(id, station);
     addNode(id, station, null);
   });
@@ -118,7 +116,6 @@ function addCalls(
       trackLines: run.lineBit,
     };
     node.station.calls.push(call);
-    node.station.lines |= run.lineBit;
     run.length++;
     return call;
   };
