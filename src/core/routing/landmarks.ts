@@ -3,18 +3,18 @@ import type { StationNode } from './graph';
 const LANDMARK_COUNT = 10;
 
 /** A direct connection, whichever way and on whatever line. */
-type Neighbours = Map<StationNode, number>;
+type Hop = { to: number; cost: number };
 
 /**
  * Gives each station its distance from a few far-flung ones, as if changes were free. Two stations
  * are at least as far apart as their distances differ, which steers the search towards its goal.
  */
 export function measureLandmarks(stations: StationNode[]): void {
-  const neighbours = stations.map((): Neighbours => new Map());
+  const neighbours = stations.map(() => new Map<number, number>());
   function connect(a: StationNode, b: StationNode, cost: number): void {
-    if (a === b || cost >= (neighbours[a.index].get(b) ?? Infinity)) return;
-    neighbours[a.index].set(b, cost);
-    neighbours[b.index].set(a, cost);
+    if (a === b || cost >= (neighbours[a.index].get(b.index) ?? Infinity)) return;
+    neighbours[a.index].set(b.index, cost);
+    neighbours[b.index].set(a.index, cost);
   }
   for (const station of stations) {
     for (const node of station.nodes) {
@@ -24,29 +24,32 @@ export function measureLandmarks(stations: StationNode[]): void {
     }
   }
 
-  let landmark = stations[0];
+  const hops = neighbours.map((costs) => Array.from(costs, ([to, cost]) => ({ to, cost })));
+  let landmark = 0;
   const nearest = stations.map(() => Infinity);
   for (let count = 0; count < LANDMARK_COUNT; count++) {
-    const distances = distancesFrom(landmark, neighbours);
+    const distances = distancesFrom(landmark, hops);
     distances.forEach((distance, index) => {
       stations[index].landmarkCosts.push(distance);
       nearest[index] = Math.min(nearest[index], distance);
     });
-    landmark = stations[nearest.indexOf(Math.max(...nearest))];
+    landmark = nearest.indexOf(Math.max(...nearest));
   }
 }
 
-function distancesFrom(landmark: StationNode, neighbours: Neighbours[]): number[] {
-  const distances = neighbours.map(() => 2 ** 29);
-  distances[landmark.index] = 0;
-  const improved = new Set([landmark]);
-  for (const station of improved) {
-    improved.delete(station);
-    neighbours[station.index].forEach((cost, next) => {
-      if (distances[station.index] + cost >= distances[next.index]) return;
-      distances[next.index] = distances[station.index] + cost;
-      improved.add(next);
-    });
+/** The network is nearly a tree, so revisiting the few improved stations beats keeping a heap. */
+function distancesFrom(landmark: number, hops: Hop[][]): number[] {
+  const distances = hops.map(() => 2 ** 29);
+  distances[landmark] = 0;
+  const improved = [landmark];
+  for (let i = 0; i < improved.length; i++) {
+    const from = improved[i];
+    for (let j = 0; j < hops[from].length; j++) {
+      const { to, cost } = hops[from][j];
+      if (distances[from] + cost >= distances[to]) continue;
+      distances[to] = distances[from] + cost;
+      if (improved.indexOf(to, i + 1) < 0) improved.push(to);
+    }
   }
   return distances;
 }
