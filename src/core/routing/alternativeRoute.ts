@@ -35,8 +35,8 @@ export function alternativeRoute(costs: CostsToGo, cards: Leg[]): Leg | null {
   }
 
   function judge(leg: Leg): string | null {
-    if (isNeedless(leg)) return null;
     const before = courseOf(leg.previous).stations;
+    if (turnsBack(leg, before) || isNeedless(leg, costs)) return null;
     const { stations, checksum, lines } = courseOf(leg);
     for (let i = before.length; i < stations.length; i++) {
       if (before.includes(stations[i])) return null;
@@ -52,6 +52,17 @@ export function alternativeRoute(costs: CostsToGo, cards: Leg[]): Leg | null {
     if (cards.map(courseOf).every(differs)) return route;
   }
   return null;
+}
+
+/** Whether a change leads only to trains that go straight back, which spares trying each. */
+function turnsBack({ link, end }: Leg, visited: StationNode[]): boolean {
+  return (
+    link !== null &&
+    end.platform !== null &&
+    end.routedDepartures.every(({ next, passes }) =>
+      visited.includes(passes[0] ?? next!.node.station),
+    )
+  );
 }
 
 function extend(course: Course, { ride, start, end }: Leg): Course {
@@ -77,21 +88,34 @@ function strays(course: Course, other: Course): boolean {
   );
 }
 
-/** Whether one walk, or one train of a line already in use, would replace the last few legs. */
-function isNeedless(last: Leg): boolean {
-  const to = last.end.station;
-  if (last.start.station === to) return false;
-  let lines = last.ride?.board.trackLines ?? 0;
-  for (let leg = last.previous; leg; leg = leg.previous) {
+/** Whether the legs up to `leg` hold a change that saves too little, or are bound to lead to one. */
+function isNeedless(leg: Leg, { destination, onArrival }: CostsToGo): boolean {
+  const to = leg.end.station;
+  if (leg.start.station === to) return false;
+  const lines = leg.ride?.board.trackLines ?? 0;
+  if (hasShortcut(leg.previous, to, leg.cost, lines)) return true;
+  const goesOn = leg.ride !== null && to !== destination;
+  return goesOn && hasShortcut(leg, destination, leg.cost + onArrival[leg.end.index], 0);
+}
+
+/** Whether one walk, or one train of a line in use, gets from the start of some leg to `to` in time. */
+function hasShortcut(
+  last: Leg | null,
+  to: StationNode,
+  arrival: number,
+  laterLines: number,
+): boolean {
+  let lines = laterLines;
+  for (let leg = last; leg; leg = leg.previous) {
     lines |= leg.ride?.board.trackLines ?? 0;
     const from = leg.start.station;
     if (from === leg.end.station) continue;
-    const limit = last.cost - (leg.previous?.cost ?? 0) + WORTHWHILE_SAVING;
-    const replaced =
+    const limit = arrival - (leg.previous?.cost ?? 0) + WORTHWHILE_SAVING;
+    const exists =
       directRides(from, to).some(
         (ride) => ride.board.run.lineBit & lines && rideCost(ride) <= limit,
       ) || from.nodes[0].linksOut.some((link) => link.to === to.nodes[0] && link.cost <= limit);
-    if (replaced) return true;
+    if (exists) return true;
   }
   return false;
 }
