@@ -1,5 +1,7 @@
+import type { Diagram } from '../../src/core/diagram/types';
 import type { Line, Network, Station } from '../../src/core/network/types';
 import { toSearchKey } from '../../src/core/search/searchKey';
+import { layOutDiagram } from '../diagram/layOutDiagram';
 import { buildEdges } from './buildEdges';
 import { buildTransfers, buildWalks } from './buildFootpaths';
 import { buildPlatforms } from './buildPlatforms';
@@ -7,7 +9,7 @@ import type { Description } from './readDescription';
 import { DescriptionError } from './table';
 
 /** The bundled JSON files, by name. */
-export type Assets = Network & { about: { date: string } };
+export type Assets = Network & { about: { date: string }; diagram: Diagram };
 
 export function buildAssets(description: Description): Assets {
   const platforms = buildPlatforms(description);
@@ -19,14 +21,16 @@ export function buildAssets(description: Description): Assets {
   const unserved = description.stations.find((station) => !served.has(station.id));
   if (unserved) throw new DescriptionError(unserved.where, `no service leaves ${unserved.name}`);
 
+  const diagram = layOutDiagram(description);
   return {
+    diagram,
     about: { date: description.date },
     lines: description.lines.map(({ days, where: _where, ...line }): Line => ({
       ...line,
       weekdaysOnly: days === 'weekdays',
     })),
     stations: description.stations.map(
-      ({ id, name, zones, lat, lon, lines, otherNames }): Station => ({
+      ({ id, name, zones, lat, lon, lines, otherNames }, index): Station => ({
         id,
         name,
         searchKey: toSearchKey(name),
@@ -34,6 +38,8 @@ export function buildAssets(description: Description): Assets {
         zones,
         lat,
         lon,
+        mapX: diagram.markers[index].from[0],
+        mapY: diagram.markers[index].from[1],
         isInterchange: lines.length > 1 || walks.some((walk) => walk.fromStationId === id),
         lineIds: lines,
       }),

@@ -19,6 +19,8 @@ export type Station = {
   zones: number[];
   lat: number;
   lon: number;
+  mapX: number;
+  mapY: number;
   isInterchange: boolean;
   lineIds: string[];
 };

@@ -1,0 +1,150 @@
+import type { Point } from '../../src/core/diagram/types';
+import {
+  cornersOf,
+  seededRandom,
+  stepTowards,
+  type Corridor,
+  type Schematic,
+  type Spot,
+} from './schematic';
+
+const MOVES = 1_500_000;
+/** The occupancy grid has half cells, so that diagonals are seen to cross. */
+const SIDE = 600;
+const COST = {
+  onStation: 400,
+  sharedTrack: 40,
+  crossing: 5,
+  bend: 3.5,
+  crowding: 1.2,
+  stray: 0.02,
+};
+/** By the eighths of a circle that a line turns at a station. */
+const TURN_COST = [0, 2.5, 9, 25, 60];
+
+const at = (x: number, y: number): number =>
+  Math.round((2 * y + SIDE / 2) * SIDE + 2 * x + SIDE / 2);
+
+const EIGHTHS = [5, 6, 7, 4, 0, 0, 3, 2, 1];
+
+/** The eighth of the circle by which a corridor leaves one of its ends. */
+function eighthFrom(spot: Spot, { a, b, isDiagonalFirst }: Corridor): number {
+  const other = spot === a ? b : a;
+  let dx = other.cell[0] - spot.cell[0];
+  let dy = other.cell[1] - spot.cell[1];
+  if (isDiagonalFirst !== (spot === a)) {
+    if (Math.abs(dx) > Math.abs(dy)) dy = 0;
+    else if (Math.abs(dy) > Math.abs(dx)) dx = 0;
+  }
+  return EIGHTHS[(Math.sign(dy) + 1) * 3 + Math.sign(dx) + 1];
+}
+
+/** At a junction, each arm need only run smoothly into one other of its line. */
+function turnCost(spot: Spot, onward: Corridor[][]): number {
+  let cost = 0;
+  for (let i = 0; i < onward.length; i++) {
+    const eighth = eighthFrom(spot, spot.corridors[i]);
+    let least = onward[i].length > 0 ? Infinity : 0;
+    for (const other of onward[i])
+      least = Math.min(least, TURN_COST[Math.abs(4 - Math.abs(eighth - eighthFrom(spot, other)))]);
+    cost += least / 2;
+  }
+  return cost;
+}
+
+const onwardArms = ({ corridors }: Spot): Corridor[][] =>
+  corridors.map((arm) =>
+    corridors.filter(
+      (other) => other !== arm && other.lines.some((line) => arm.lines.includes(line)),
+    ),
+  );
+
+function flip(corridors: Corridor[]): void {
+  for (const corridor of corridors) corridor.isDiagonalFirst = !corridor.isDiagonalFirst;
+}
+
+/** Puts each station on a grid cell by simulated annealing, for straight lines that keep apart. */
+export function placeStations({ spots, corridors }: Schematic): void {
+  const stationsAt = new Int8Array(SIDE * SIDE);
+  const tracksAt = new Int8Array(SIDE * SIDE * 4);
+
+  const arms = new Map(spots.map((spot) => [spot, onwardArms(spot)]));
+  const turnsAt = (spot: Spot): number => turnCost(spot, arms.get(spot)!);
+
+  // Each of these adds a thing to the grid (1) or takes it off (-1), and returns what it costs there.
+  function markSpot({ cell: [x, y], home }: Spot, change: number): number {
+    const here = at(x, y);
+    if (change < 0) stationsAt[here]--;
+    let cost =
+      COST.stray * ((x - home[0]) ** 2 + (y - home[1]) ** 2) + COST.onStation * stationsAt[here];
+    for (let axis = 0; axis < 4; axis++) cost += COST.onStation * tracksAt[here * 4 + axis];
+    // Labels need room, sideways most of all.
+    for (let dy = -1; dy <= 1; dy++) {
+      for (let dx = -2; dx <= 2; dx++)
+        cost +=
+          COST.crowding *
+          (dy === 0 && Math.abs(dx) === 1 ? 12 : 1) *
+          stationsAt[at(x + dx, y + dy)];
+    }
+    if (change > 0) stationsAt[here]++;
+    return cost;
+  }
+
+  function markCorridor(corridor: Corridor, change: number): number {
+    const corners = cornersOf(corridor);
+    const end = at(corridor.b.cell[0], corridor.b.cell[1]);
+    let cost = (corners.length - 2) * COST.bend;
+    let halves = 0;
+    for (let i = 1; i < corners.length; i++) {
+      const step = stepTowards(corners[i - 1], corners[i]);
+      const axis = EIGHTHS[(step[1] + 1) * 3 + step[0] + 1] % 4;
+      for (
+        let place = at(corners[i - 1][0], corners[i - 1][1]),
+          last = at(corners[i][0], corners[i][1]);
+        place !== last;
+        halves++
+      ) {
+        place += step[1] * SIDE + step[0];
+        if (place === end) continue;
+        if (change < 0) tracksAt[place * 4 + axis]--;
+        cost += COST.onStation * stationsAt[place];
+        for (let other = 0; other < 4; other++)
+          cost += (other === axis ? COST.sharedTrack : COST.crossing) * tracksAt[place * 4 + other];
+        if (change > 0) tracksAt[place * 4 + axis]++;
+      }
+    }
+    return cost + (corridor.lines.length > 0 ? 0.25 : 0.8) * halves;
+  }
+
+  function mark(spot: Spot, change: number): number {
+    let cost = turnsAt(spot) + (change > 0 ? markSpot(spot, change) : 0);
+    for (const corridor of spot.corridors)
+      cost +=
+        markCorridor(corridor, change) + turnsAt(corridor.a === spot ? corridor.b : corridor.a);
+    return cost + (change < 0 ? markSpot(spot, change) : 0);
+  }
+
+  for (const spot of spots) {
+    spot.cell = [Math.round(spot.home[0]), Math.round(spot.home[1])];
+    markSpot(spot, 1);
+  }
+  for (const corridor of corridors) markCorridor(corridor, 1);
+
+  const random = seededRandom();
+  const pick = <T>(items: T[]): T => items[Math.floor(random() * items.length)];
+  const nudges = [-2, -1, -1, 0, 0, 1, 1, 2];
+  for (let move = 0; move < MOVES; move++) {
+    const spot = pick(spots);
+    const { cell } = spot;
+    const flipped = spot.corridors.filter(() => random() < 0.3);
+    const before = mark(spot, -1);
+    spot.cell = [cell[0] + pick(nudges), cell[1] + pick(nudges)];
+    flip(flipped);
+    const temperature = 0.3 + 3.7 * (1 - move / MOVES) ** 1.5;
+    if (random() < Math.exp((before - mark(spot, 1)) / temperature)) continue;
+    mark(spot, -1);
+    spot.cell = cell;
+    flip(flipped);
+    mark(spot, 1);
+  }
+}
