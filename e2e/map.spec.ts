@@ -92,6 +92,8 @@ test('a tap opens the station card, whose Route fills To', async ({ page, contex
   await page.touchscreen.tap(x, y);
   await expect(page.getByRole('heading', { name: 'Oxford Circus' })).toBeVisible();
   await expect(page.getByRole('link', { name: '© OpenStreetMap contributors' })).toBeVisible();
+  const tile = page.getByRole('img', { name: 'Street map around Oxford Circus' }).locator('img');
+  await expect(tile.first()).toHaveJSProperty('naturalWidth', 256);
   await context.setOffline(true);
   await expect(page.getByText('Map needs a connection')).toBeVisible();
   await page.getByRole('button', { name: 'Route' }).click();

@@ -1,12 +1,15 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import { overlaps } from '../../src/core/diagram/geometry';
 import { LABEL_ROW_HEIGHT, LABEL_SIZE } from '../../src/core/diagram/metrics';
 import type { Box, Label, Point, WalkPath } from '../../src/core/diagram/types';
 import { positionOf, ringRadius, tidy } from './drawTracks';
 import { seededRandom, type Spot } from './schematic';
 
-const font = openSync(
-  'node_modules/@expo-google-fonts/barlow-semi-condensed/500Medium/BarlowSemiCondensed_500Medium.ttf',
+const font = create(
+  readFileSync(
+    'node_modules/@expo-google-fonts/barlow-semi-condensed/500Medium/BarlowSemiCondensed_500Medium.ttf',
+  ),
 ) as Font;
 const widthOf = (rows: string[]): number =>
   (Math.max(...rows.map((row) => font.layout(row).advanceWidth)) * LABEL_SIZE) / font.unitsPerEm;

@@ -1,4 +1,3 @@
-import type { Point } from '../../src/core/diagram/types';
 import {
   cornersOf,
   seededRandom,

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { NETWORK } from '../../../src/data/network';
 import { buildAssets, toJsonText } from '../buildAssets';
+import { buildPlatforms } from '../buildPlatforms';
 import { readDescription } from '../readDescription';
 
 function edited(file: string, before: string, after: string) {
@@ -13,7 +14,7 @@ function edited(file: string, before: string, after: string) {
   const text = readFileSync(join(folder, file), 'utf8');
   writeFileSync(join(folder, file), text.replace(before, after));
   const line = text.slice(0, text.indexOf(before)).split('\n').length;
-  return { line, build: () => buildAssets(readDescription(folder)) };
+  return { line, folder, build: () => buildAssets(readDescription(folder)) };
 }
 const station = (name: string) => NETWORK.stations.find((each) => each.name === name)!;
 
@@ -26,11 +27,14 @@ it('matches the bundled JSON; if not, run `npm run build:data`', () => {
 });
 
 it('takes a correction from one line', () => {
-  const { platforms } = edited(
+  const { folder } = edited(
     'platforms.csv',
     'Angel,northern,Southbound,1',
     'Angel,northern,Southbound,9',
-  ).build();
+  );
+  const platforms = [...buildPlatforms(readDescription(folder)).values()]
+    .flat()
+    .map(({ platform }) => platform);
   expect(platforms).toContainEqual(
     expect.objectContaining({ stationId: station('Angel').id, platformLabel: '9' }),
   );

@@ -120,19 +120,25 @@ function RouteEnds({
           strokeWidth={2 / zoom}
         />
       ))}
-      {[upper, lower].map(({ id, name, mapX, mapY }) => (
-        <Text
-          key={id}
-          x={mapX}
-          y={mapY + (id === upper.id ? -9 : 18) / zoom}
-          textAnchor={mapX < (area.left + area.right) / 2 ? 'start' : 'end'}
-          fontFamily={MAP_FONT}
-          fontSize={13 / zoom}
-          fill={text}
-        >
-          {name}
-        </Text>
-      ))}
+      {/* Each name is drawn twice: first as an outline that lifts it off the route. */}
+      {[map.ground, 'none'].flatMap((stroke) =>
+        [upper, lower].map(({ id, name, mapX, mapY }) => (
+          <Text
+            key={`${id} ${stroke}`}
+            x={mapX}
+            y={mapY + (id === upper.id ? -9 : 18) / zoom}
+            textAnchor={mapX < (area.left + area.right) / 2 ? 'start' : 'end'}
+            fontFamily={MAP_FONT}
+            fontSize={13 / zoom}
+            fill={text}
+            stroke={stroke}
+            strokeWidth={4 / zoom}
+            strokeLinejoin="round"
+          >
+            {name}
+          </Text>
+        )),
+      )}
     </>
   );
 }
