@@ -73,6 +73,7 @@ export function MainMap() {
       <View style={[styles.statusBar, { height: top, backgroundColor: palette.band }]} />
       <View style={[styles.controls, sides, { top: top + 12 }]}>
         <Tappable
+          aria-label={t('search.station')}
           onPress={() => router.navigate('/search')}
           style={[
             COLUMN,

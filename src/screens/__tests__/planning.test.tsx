@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 const press = async (name: string | RegExp) =>
   fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
@@ -10,7 +11,10 @@ async function choose(end: 'From' | 'To', station: string) {
   await press(new RegExp(`^${station}, `));
 }
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  await AsyncStorage.clear();
+});
 
 it('plans a trip, shows its steps and stops, and goes back', async () => {
   await renderRouter('./app', { initialUrl: '/planner' });
