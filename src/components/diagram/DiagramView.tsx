@@ -2,15 +2,15 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { stationNear } from '../../core/diagram/geometry';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { stationNear, wayBack } from '../../core/diagram/geometry';
 import { LINE_WIDTH } from '../../core/diagram/metrics';
 import type { Box, Diagram, Point, Viewport } from '../../core/diagram/types';
 import {
-  boxAround,
+  areaInView,
   clampViewport,
   framing,
+  OVERSCAN,
   toMapPoint,
   zoomedAt,
   type Size,
@@ -21,11 +21,11 @@ import { usePalette } from '../../theme/usePalette';
 import { Drawing, type Scene } from './Drawing';
 import { Tracks, Zones } from './layers';
 import { Surface } from './Surface';
+import { useCamera } from './useCamera';
 import { useMapGestures } from './useMapGestures';
 import { useWheel } from './useWheel';
 
-/** Drawn beyond each edge, in points. More would risk a bitmap too large for Android. */
-const OVERSCAN = 160;
+const GLIDE_MS = 260;
 /** The width in points of the rough whole map that shows beyond the drawn surface mid-gesture. */
 const UNDERLAY_WIDTH = 700;
 
@@ -77,41 +77,34 @@ function Canvas({
   const { bounds } = diagram;
   const framed = ({ box, insets }: Focus): Viewport =>
     clampViewport(framing(box, size, insets), bounds, size);
-  const [drawn, setDrawn] = useState(() =>
+  const camera = useCamera(() =>
     initialViewport ? clampViewport(initialViewport, bounds, size) : framed(focus!),
   );
-  const camera = useSharedValue(drawn);
+  const { live, drawn, rested, glideTo, settle } = camera;
 
-  function settle(): void {
-    const viewport = camera.get();
-    setDrawn(viewport);
-    onSettle?.(viewport);
-  }
+  const rest = useEffectEvent((viewport: Viewport) => {
+    const back = wayBack(diagram, viewport, size);
+    if (back) glideTo(back, GLIDE_MS);
+    else onSettle?.(viewport);
+  });
+  useEffect(() => {
+    if (rested) rest(rested);
+  }, [rested]);
 
-  function glideTo(viewport: Viewport): void {
-    camera.set(
-      withTiming(viewport as never, { duration: 220 }, (isFinished) => {
-        'worklet';
-        if (isFinished) scheduleOnRN(settle);
-      }),
-    );
-  }
-
-  const show = useEffectEvent((wanted: Focus) => glideTo(framed(wanted)));
+  const show = useEffectEvent((wanted: Focus) => glideTo(framed(wanted), GLIDE_MS));
   useEffect(() => {
     if (focus) show(focus);
   }, [focus]);
 
   const zoomed = (factor: number, at: Point): Viewport =>
-    zoomedAt(camera.get(), factor, at, bounds, size);
+    zoomedAt(live.get(), factor, at, bounds, size);
   const gesture = useMapGestures({
     camera,
     bounds,
     size,
-    onSettle: settle,
-    onDoubleTap: (at) => glideTo(zoomed(2, at)),
+    onDoubleTap: (at) => glideTo(zoomed(2, at), GLIDE_MS),
     onTap: (at) => {
-      const viewport = camera.get();
+      const viewport = live.get();
       const stationId = stationNear(
         diagram,
         toMapPoint(viewport, size, at),
@@ -121,10 +114,10 @@ function Canvas({
     },
   });
   const wheelTarget = useRef<ViewInstance>(null);
-  useWheel(wheelTarget, (factor, at) => camera.set(zoomed(factor, at)), settle);
+  useWheel(wheelTarget, (factor, at) => live.set(zoomed(factor, at)), settle);
 
   const cameraStyle = useAnimatedStyle(() => {
-    const { centre, zoom } = camera.get();
+    const { centre, zoom } = live.get();
     return {
       transform: [
         { translateX: -centre.x * zoom },
@@ -133,10 +126,7 @@ function Canvas({
       ],
     };
   });
-  const area = boxAround([
-    toMapPoint(drawn, size, [-OVERSCAN, -OVERSCAN]),
-    toMapPoint(drawn, size, [size.width + OVERSCAN, size.height + OVERSCAN]),
-  ]);
+  const area = areaInView(drawn, size, OVERSCAN);
 
   return (
     <View ref={wheelTarget} aria-hidden style={styles.frame}>
@@ -152,7 +142,12 @@ function Canvas({
               />
             </Surface>
             {/* A browser keeps a layer's first resolution, so each zoom gets a new one. */}
-            <Surface key={drawn.zoom} area={area} zoom={drawn.zoom} testID="diagram">
+            <Surface
+              key={drawn.zoom}
+              area={area}
+              zoom={drawn.zoom}
+              testID={camera.isMoving ? 'diagram-moving' : 'diagram'}
+            >
               <Drawing
                 diagram={diagram}
                 lookup={lookup}

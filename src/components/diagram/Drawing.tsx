@@ -1,11 +1,13 @@
+import { useFonts } from 'expo-font';
 import { Circle, G, Rect, Text } from 'react-native-svg';
 import { overlaps, type RouteShape } from '../../core/diagram/geometry';
 import { LABEL_SIZE, LINE_WIDTH, ZONE_LABEL_SIZE } from '../../core/diagram/metrics';
 import type { Box, Diagram } from '../../core/diagram/types';
 import type { Lookup } from '../../core/network/lookup';
-import { MAP_FONT } from '../../theme/fonts';
+import { FONT_FILES, MAP_FONT } from '../../theme/fonts';
 import { usePalette } from '../../theme/usePalette';
 import { Labels, Markers, Tracks, Walks, Zones } from './layers';
+import { RouteEnds } from './RouteEnds';
 
 /** Below this many points, labels are specks that cost more to draw than they tell. */
 const SMALLEST_LABEL = 4.5;
@@ -29,6 +31,8 @@ export function Drawing({
   zoom: number;
 }) {
   const palette = usePalette();
+  // A phone does not redraw SVG text when its font arrives, so the labels are keyed by this.
+  const [hasFont] = useFonts(FONT_FILES);
   const { lines } = lookup;
   const labels =
     zoom * LABEL_SIZE < SMALLEST_LABEL
@@ -63,12 +67,18 @@ export function Drawing({
         </Text>
       ))}
       {selected ? (
-        <Circle cx={selected.mapX} cy={selected.mapY} r={20} fill={palette.text} opacity={0.2} />
+        <Circle
+          cx={selected.mapX}
+          cy={selected.mapY}
+          r={Math.max(20, 14 / zoom)}
+          fill={palette.text}
+          opacity={0.2}
+        />
       ) : null}
       <Tracks tracks={diagram.tracks} lines={lines} width={Math.max(LINE_WIDTH, 1 / zoom)} />
       <Walks walks={diagram.walks} width={2} />
       <Markers markers={diagram.markers} lines={lines} />
-      <Labels labels={labels} />
+      <Labels key={String(hasFont)} labels={labels} />
       {route ? (
         <G testID="diagram-route">
           <Rect {...ground} opacity={0.82} />
@@ -80,65 +90,22 @@ export function Drawing({
           <Walks walks={route.walks} width={Math.max(2, 2 / zoom)} />
           <Markers markers={diagram.markers.filter(isOnRoute)} lines={lines} />
           {zoom < READABLE_ZOOM ? (
-            <RouteEnds stationIds={route.endIds} lookup={lookup} zoom={zoom} area={area} />
+            <RouteEnds route={route} lookup={lookup} zoom={zoom} />
           ) : (
             <Labels labels={labels.filter(isOnRoute)} />
           )}
         </G>
       ) : null}
-    </>
-  );
-}
-
-/** Rings where a route starts, changes and ends, and names at its two ends, at any zoom. */
-function RouteEnds({
-  stationIds,
-  lookup,
-  zoom,
-  area,
-}: {
-  stationIds: string[];
-  lookup: Lookup;
-  zoom: number;
-  area: Box;
-}) {
-  const { text, map } = usePalette();
-  const stations = stationIds.map(lookup.station);
-  const [upper, lower] = [stations[0], stations[stations.length - 1]].sort(
-    (a, b) => a.mapY - b.mapY,
-  );
-  return (
-    <>
-      {stations.map(({ id, mapX, mapY }) => (
+      {selected ? (
         <Circle
-          key={id}
-          cx={mapX}
-          cy={mapY}
-          r={4 / zoom}
-          fill={map.ringFill}
-          stroke={text}
-          strokeWidth={2 / zoom}
+          cx={selected.mapX}
+          cy={selected.mapY}
+          r={Math.max(5, 5 / zoom)}
+          fill={palette.text}
+          stroke={palette.map.ringFill}
+          strokeWidth={Math.max(1.5, 1.5 / zoom)}
         />
-      ))}
-      {/* Each name is drawn twice: first as an outline that lifts it off the route. */}
-      {[map.ground, 'none'].flatMap((stroke) =>
-        [upper, lower].map(({ id, name, mapX, mapY }) => (
-          <Text
-            key={`${id} ${stroke}`}
-            x={mapX}
-            y={mapY + (id === upper.id ? -9 : 18) / zoom}
-            textAnchor={mapX < (area.left + area.right) / 2 ? 'start' : 'end'}
-            fontFamily={MAP_FONT}
-            fontSize={13 / zoom}
-            fill={text}
-            stroke={stroke}
-            strokeWidth={4 / zoom}
-            strokeLinejoin="round"
-          >
-            {name}
-          </Text>
-        )),
-      )}
+      ) : null}
     </>
   );
 }

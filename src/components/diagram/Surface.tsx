@@ -18,17 +18,18 @@ export function Surface({
   testID?: string;
   children: ReactNode;
 }) {
-  const width = area.right - area.left;
-  const height = area.bottom - area.top;
+  // A phone cuts an SVG's size down to whole points, which would shift the drawing.
+  const width = Math.round((area.right - area.left) * zoom);
+  const height = Math.round((area.bottom - area.top) * zoom);
   const transform = [{ translateX: area.left }, { translateY: area.top }, { scale: 1 / zoom }];
   return (
     <View style={[styles.origin, { transform }]}>
-      <View style={[styles.layer, { width: width * zoom, height: height * zoom }]}>
+      <View style={[styles.layer, { width, height }]}>
         <Svg
           testID={testID}
-          width={width * zoom}
-          height={height * zoom}
-          viewBox={`${area.left} ${area.top} ${width} ${height}`}
+          width={width}
+          height={height}
+          viewBox={`${area.left} ${area.top} ${width / zoom} ${height / zoom}`}
         >
           {children}
         </Svg>

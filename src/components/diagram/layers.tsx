@@ -80,21 +80,24 @@ export function Markers({ markers, lines }: { markers: Marker[]; lines: Line[] }
   );
 }
 
-export function Labels({ labels }: { labels: Label[] }) {
+/** A component of its own, so that a redraw skips the labels that are already there. */
+function StationLabel({ label: { rows, x, y, anchor } }: { label: Label }) {
   const { text } = usePalette();
-  return labels.flatMap(({ stationId, rows, x, y, anchor }) =>
-    rows.map((row, index) => (
-      <Text
-        key={`${stationId} ${index}`}
-        x={x}
-        y={y + index * LABEL_ROW_HEIGHT}
-        textAnchor={anchor}
-        fontFamily={MAP_FONT}
-        fontSize={LABEL_SIZE}
-        fill={text}
-      >
-        {row}
-      </Text>
-    )),
-  );
+  return rows.map((row, index) => (
+    <Text
+      key={index}
+      x={x}
+      y={y + index * LABEL_ROW_HEIGHT}
+      textAnchor={anchor}
+      fontFamily={MAP_FONT}
+      fontSize={LABEL_SIZE}
+      fill={text}
+    >
+      {row}
+    </Text>
+  ));
+}
+
+export function Labels({ labels }: { labels: Label[] }) {
+  return labels.map((label) => <StationLabel key={label.stationId} label={label} />);
 }

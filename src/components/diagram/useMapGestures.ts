@@ -1,51 +1,86 @@
 import {
+  useCompetingGestures,
   useExclusiveGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import { cancelAnimation, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Box, Point, Viewport } from '../../core/diagram/types';
-import { clampViewport, zoomedAt, type Size } from '../../core/diagram/viewport';
+import type { Box, Point } from '../../core/diagram/types';
+import { pannedBy, zoomedAt, type Size } from '../../core/diagram/viewport';
+import type { Camera } from './useCamera';
 
-/** Moves the camera on the UI thread. React hears only of taps, and of a gesture's end. */
+/** In points a second. A slower release leaves the map where it is. */
+const FLICK_SPEED = 250;
+/** A finger that has rested this long has stopped, though a browser still reports its last speed. */
+const REST_MS = 100;
+const COAST_MS = 750;
+/** A cubic ease-out starts at three times its mean speed, so this takes up the finger's speed. */
+const COAST_SECONDS_AT_FULL_SPEED = COAST_MS / 3000;
+
+/** Moves the camera on the UI thread. React hears nothing of a gesture's single frames. */
 export function useMapGestures({
-  camera,
+  camera: { live, isGliding, glideTo, settle },
   bounds,
   size,
-  onSettle,
   onTap,
   onDoubleTap,
 }: {
-  camera: SharedValue<Viewport>;
+  camera: Camera;
   bounds: Box;
   size: Size;
-  onSettle: () => void;
   onTap: (at: Point) => void;
   onDoubleTap: (at: Point) => void;
 }) {
-  const settle = (): void => {
-    'worklet';
-    scheduleOnRN(onSettle);
-  };
+  const isMotionReduced = useReducedMotion();
+  const hasCaughtGlide = useSharedValue(false);
+  const movedAt = useSharedValue(0);
+  const hasPinched = useSharedValue(false);
+
   const pan = usePanGesture({
+    testID: 'diagram-pan',
     averageTouches: true,
+    onBegin: () => {
+      'worklet';
+      hasPinched.set(false);
+      hasCaughtGlide.set(isGliding.get());
+      if (!isGliding.get()) return;
+      cancelAnimation(live);
+      scheduleOnRN(settle);
+    },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      const { centre, zoom } = camera.get();
-      const moved = { x: centre.x - changeX / zoom, y: centre.y - changeY / zoom };
-      camera.set(clampViewport({ centre: moved, zoom }, bounds, size));
+      movedAt.set(Date.now());
+      live.set(pannedBy(live.get(), [changeX, changeY], bounds, size));
     },
-    onDeactivate: settle,
+    onDeactivate: ({ velocityX, velocityY, canceled }) => {
+      'worklet';
+      const isFlick =
+        Math.hypot(velocityX, velocityY) > FLICK_SPEED && Date.now() - movedAt.get() < REST_MS;
+      if (isFlick && !canceled && !hasPinched.get() && !isMotionReduced) {
+        const coast: Point = [
+          velocityX * COAST_SECONDS_AT_FULL_SPEED,
+          velocityY * COAST_SECONDS_AT_FULL_SPEED,
+        ];
+        glideTo(pannedBy(live.get(), coast, bounds, size), COAST_MS);
+      } else {
+        scheduleOnRN(settle);
+      }
+    },
   });
   const pinch = usePinchGesture({
+    testID: 'diagram-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      camera.set(zoomedAt(camera.get(), scaleChange, [focalX, focalY], bounds, size));
+      hasPinched.set(true);
+      live.set(zoomedAt(live.get(), scaleChange, [focalX, focalY], bounds, size));
     },
-    onDeactivate: settle,
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(settle);
+    },
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
@@ -57,11 +92,17 @@ export function useMapGestures({
     },
   });
   const tap = useTapGesture({
+    testID: 'diagram-tap',
     maxDistance: 10,
     onActivate: ({ x, y }) => {
       'worklet';
-      scheduleOnRN(onTap, [x, y] as Point);
+      // A touch that stops the map is not aimed at a station.
+      if (!hasCaughtGlide.get()) scheduleOnRN(onTap, [x, y] as Point);
     },
   });
-  return useSimultaneousGestures(pan, pinch, useExclusiveGestures(doubleTap, tap));
+  // They compete because a quick pinch keeps its middle still, and would pass for a tap.
+  return useCompetingGestures(
+    useSimultaneousGestures(pan, pinch),
+    useExclusiveGestures(doubleTap, tap),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Step } from '../planning/types';
-import type { Box, Diagram, Point, Track, WalkPath } from './types';
-import { boxAround } from './viewport';
+import type { Box, Diagram, Point, Track, Viewport, WalkPath } from './types';
+import { areaInView, boxAround, type Size } from './viewport';
 
 /** A journey's part of the diagram. `endIds` are where it starts, changes and ends. */
 export type RouteShape = {
@@ -74,4 +74,13 @@ export function stationNear(diagram: Diagram, [x, y]: Point, reach: number): str
     if (distance < least) [nearest, least] = [stationId, distance];
   }
   return nearest;
+}
+
+/** The map's corners are empty. From a view with no track in it, this leads to the nearest station. */
+export function wayBack(diagram: Diagram, view: Viewport, size: Size): Viewport | null {
+  const area = areaInView(view, size, 0);
+  if (diagram.tracks.some(({ points }) => overlaps(boxAround(points), area))) return null;
+  const stationId = stationNear(diagram, [view.centre.x, view.centre.y], Infinity);
+  const marker = diagram.markers.find((candidate) => candidate.stationId === stationId);
+  return marker ? { centre: { x: marker.from[0], y: marker.from[1] }, zoom: view.zoom } : null;
 }

@@ -6,7 +6,9 @@ export type Size = { width: number; height: number };
 
 const MAX_ZOOM = 3;
 const MAX_FRAMING_ZOOM = 1.25;
-const FRAMING_MARGIN = 20;
+export const FRAMING_MARGIN = 20;
+/** Drawn beyond each edge, in points. More would risk a bitmap too large for Android. */
+export const OVERSCAN = 160;
 
 function clamp(value: number, least: number, most: number): number {
   'worklet';
@@ -56,6 +58,25 @@ export function zoomedAt(
   return clampViewport(pinned(toMapPoint(view, size, point), point, zoom, size), bounds, size);
 }
 
+/** Follows a finger that has moved by this many points. */
+export function pannedBy(
+  { centre, zoom }: Viewport,
+  [dx, dy]: Point,
+  bounds: Box,
+  size: Size,
+): Viewport {
+  'worklet';
+  const moved = { x: centre.x - dx / zoom, y: centre.y - dy / zoom };
+  return clampViewport({ centre: moved, zoom }, bounds, size);
+}
+
+/** Whether a pan has nearly used up the overscan. A zoom waits for its end: its redraw costs more. */
+export function nearsEdge({ centre, zoom }: Viewport, drawn: Viewport): boolean {
+  'worklet';
+  const moved = Math.max(Math.abs(centre.x - drawn.centre.x), Math.abs(centre.y - drawn.centre.y));
+  return zoom === drawn.zoom && moved * zoom > OVERSCAN * 0.85;
+}
+
 export function boxAround(points: Point[]): Box {
   const xs = points.map(([x]) => x);
   const ys = points.map(([, y]) => y);
@@ -65,6 +86,14 @@ export function boxAround(points: Point[]): Box {
     right: Math.max(...xs),
     bottom: Math.max(...ys),
   };
+}
+
+/** The part of the map in view, and `margin` points around it. */
+export function areaInView(view: Viewport, size: Size, margin: number): Box {
+  return boxAround([
+    toMapPoint(view, size, [-margin, -margin]),
+    toMapPoint(view, size, [size.width + margin, size.height + margin]),
+  ]);
 }
 
 /** Fits `box` into the part of the view that `insets` leave clear. */
