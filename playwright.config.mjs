@@ -15,6 +15,7 @@ export default defineConfig({
     baseURL: `http://${ADDRESS}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    timezoneId: 'Europe/London',
     launchOptions: {
       executablePath: findChromium(),
       args: [
@@ -23,6 +24,9 @@ export default defineConfig({
         '--disable-sync',
         '--disable-quic',
         '--no-first-run',
+        // A request that no test answers must not leave this machine.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+        '--no-proxy-server',
       ],
     },
   },

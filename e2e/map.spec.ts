@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { cards, field, planTrip, searchBox, stationRow } from './support/app';
 import { drag, drawing, mapMiddle, pinchOpen, viewport } from './support/map';
+import { expect, test } from './support/test';
 
 const SIZES = {
   phone: { width: 390, height: 844 },
@@ -8,13 +8,6 @@ const SIZES = {
   unfolded: { width: 690, height: 829 },
   tablet: { width: 1180, height: 820 },
 };
-const BLANK_TILE = '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256"/>';
-
-test.beforeEach(({ context }) =>
-  context.route('https://tile.openstreetmap.org/**', (route) =>
-    route.fulfill({ contentType: 'image/svg+xml', body: BLANK_TILE }),
-  ),
-);
 
 for (const [name, size] of Object.entries(SIZES)) {
   test.describe(name, () => {

@@ -19,7 +19,8 @@ const lookup = createLookup(NETWORK);
 const graph = buildGraph(NETWORK);
 
 function findStation(typed: string): Station {
-  if (lookup.hasStation(typed.trim())) return lookup.station(typed.trim());
+  const byId = lookup.findStation(typed.trim());
+  if (byId) return byId;
   const station = searchStations(lookup.stations, typed).at(0);
   if (station) return station;
   const shown = JSON.stringify(typed.slice(0, MAX_QUERY_LENGTH));

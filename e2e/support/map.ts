@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export const drawing = (page: Page) => page.getByTestId('diagram').filter({ visible: true }).last();
 
@@ -34,6 +34,21 @@ export async function pinchOpen(page: Page) {
     await device.send('Input.dispatchTouchEvent', {
       type: gap === 40 ? 'touchStart' : 'touchMove',
       touchPoints: [-1, 1].map((side, id) => ({ id, x: x + side * gap, y })),
+    });
+  }
+  await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Drags one finger sideways from the middle of `target`, and rests before lifting it. */
+export async function touchDrag(page: Page, target: Locator, dx: number) {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const device = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 16; step++) {
+    await device.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + width / 2 + dx * Math.min(step / 10, 1) + (step % 2), y: y + height / 2 },
+      ],
     });
   }
   await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

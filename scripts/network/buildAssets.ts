@@ -1,5 +1,5 @@
 import type { Diagram } from '../../src/core/diagram/types';
-import type { Line, Network, Station } from '../../src/core/network/types';
+import type { Edge, Line, Network, Station } from '../../src/core/network/types';
 import { toSearchKey } from '../../src/core/search/searchKey';
 import { layOutDiagram } from '../diagram/layOutDiagram';
 import { buildEdges } from './buildEdges';
@@ -10,6 +10,13 @@ import { DescriptionError } from './table';
 
 /** The bundled JSON files, by name. */
 export type Assets = Network & { about: { date: string }; diagram: Diagram };
+
+function rareLinesAt(id: string, lineIds: string[], edges: Edge[]): Pick<Station, 'rareLineIds'> {
+  const rareLineIds = lineIds.filter(
+    (lineId) => !edges.some((edge) => edge.fromStationId === id && edge.lineId === lineId),
+  );
+  return rareLineIds.length > 0 ? { rareLineIds } : {};
+}
 
 export function buildAssets(description: Description): Assets {
   const platforms = buildPlatforms(description);
@@ -42,6 +49,7 @@ export function buildAssets(description: Description): Assets {
         mapY: diagram.markers[index].from[1],
         isInterchange: lines.length > 1 || walks.some((walk) => walk.fromStationId === id),
         lineIds: lines,
+        ...rareLinesAt(id, lines, edges),
       }),
     ),
     platforms: [...platforms.values()].flat().map(({ platform }) => platform),

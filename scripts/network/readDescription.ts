@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { COMPASS } from '../../src/core/network/types';
 import { DescriptionError, indexRows, readTable } from './table';
 
 const text = z.string().min(1);
@@ -107,7 +108,7 @@ export function readDescription(folder = 'network') {
       z.object({
         station,
         lines: list(line, 1),
-        direction: z.enum(['Northbound', 'Eastbound', 'Southbound', 'Westbound']),
+        direction: z.enum(COMPASS),
         platform: z
           .string()
           .regex(/^([0-9A-Z]{1,3}( or [0-9A-Z]{1,3})?)?$/, 'write "3", "2 or 4", or nothing')

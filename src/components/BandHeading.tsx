@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/usePalette';
@@ -8,10 +9,12 @@ export function BandHeading({
   title,
   subtitle,
   onBack,
+  children,
 }: {
   title: string;
-  subtitle?: string;
+  subtitle?: string | null;
   onBack?: () => void;
+  children?: ReactNode;
 }) {
   const { t } = useTranslation();
   const { onBand } = usePalette();
@@ -30,6 +33,7 @@ export function BandHeading({
           </Copy>
         ) : null}
       </View>
+      {children}
     </View>
   );
 }

@@ -6,12 +6,21 @@ import { usePalette } from '../theme/usePalette';
 export function Copy({
   size = 'body',
   ink = 'text',
+  isCapped = false,
   style,
   ...props
 }: TextProps & {
   size?: keyof typeof TYPE;
   ink?: 'text' | 'secondary' | 'accent' | 'onBand' | 'onAccent';
+  /** For a control that cannot scroll: it follows the phone's text size only so far. */
+  isCapped?: boolean;
 }) {
   const palette = usePalette();
-  return <Text {...props} style={[TYPE[size], { color: palette[ink] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={isCapped ? 1.4 : undefined}
+      {...props}
+      style={[TYPE[size], { color: palette[ink] }, style]}
+    />
+  );
 }

@@ -8,10 +8,12 @@ export function Icon({
   name,
   colour,
   size = 24,
+  testID,
 }: {
   name: IconName;
   colour: string;
   size?: number;
+  testID?: string;
 }) {
-  return <Ionicons name={name} size={size} color={colour} aria-hidden />;
+  return <Ionicons name={name} size={size} color={colour} testID={testID} aria-hidden />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { usePalette } from '../theme/usePalette';
 import { Copy } from './Copy';
-import { Icon } from './Icon';
+import { ToneIcon } from './ToneIcon';
 
 export function Notice({
   text,
@@ -20,11 +20,7 @@ export function Notice({
   const { fill, border, text: ink } = usePalette().tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: fill, borderColor: border }]}>
-      <Icon
-        name={tone === 'info' ? 'information-circle-outline' : 'warning-outline'}
-        size={18}
-        colour={ink}
-      />
+      <ToneIcon tone={tone} />
       <Copy
         size="subtitle"
         role={isAlert ? 'alert' : undefined}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Station } from '../core/network/types';
 import { searchStations } from '../core/search/searchStations';
 import { useNetwork } from '../providers/NetworkProvider';
-import { useStored } from '../providers/StorageProvider';
+import { useStored } from '../providers/ServicesProvider';
 
 /** More than a screenful. One more letter is quicker than scrolling, and a short list draws fast. */
 const MAX_RESULTS = 20;
@@ -19,7 +19,7 @@ export function useStationSearch(): {
   const [query, setQuery] = useState('');
   const isBlank = query.trim() === '';
   const stations = isBlank
-    ? recentIds.filter(lookup.hasStation).map(lookup.station)
+    ? recentIds.flatMap((id) => lookup.findStation(id) ?? [])
     : searchStations(lookup.stations, query).slice(0, MAX_RESULTS);
   return { query, setQuery, isBlank, stations };
 }

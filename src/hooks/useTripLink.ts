@@ -19,8 +19,7 @@ export function useTripLink(defaultFromId: string | null = null): {
 } {
   const { lookup } = useNetwork();
   const { from, to } = useLocalSearchParams<Partial<Record<TripEnd, string>>>();
-  const find = (id?: string | null): Station | null =>
-    id && lookup.hasStation(id) ? lookup.station(id) : null;
+  const find = lookup.findStation;
   return {
     ends: { from: find(from ?? defaultFromId), to: find(to) },
     hasUnknownStation: [from, to].some((id) => id && !find(id)),

@@ -1,10 +1,11 @@
 import { createContext, useState, type ReactNode } from 'react';
 import type { Diagram } from '../core/diagram/types';
-import { createLookup, type Lookup } from '../core/network/lookup';
+import type { Lookup } from '../core/network/lookup';
 import { planTrip } from '../core/planning/planTrip';
 import type { JourneyOption, Trip } from '../core/planning/types';
 import { buildGraph, type Graph } from '../core/routing/graph';
 import { DIAGRAM } from '../data/diagramData';
+import { LOOKUP } from '../data/directory';
 import { NETWORK } from '../data/network';
 import { useProvided } from './internal/useProvided';
 
@@ -16,7 +17,7 @@ function loadNetwork(): NetworkValue {
   // Built at the first plan, to keep it out of start-up.
   let graph: Graph | undefined;
   return {
-    lookup: createLookup(NETWORK),
+    lookup: LOOKUP,
     diagram: DIAGRAM,
     plan: (trip) => planTrip((graph ??= buildGraph(NETWORK)), trip),
   };

@@ -3,9 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { DARK, LIGHT } from '../theme/palettes';
 import { PaletteContext } from '../theme/usePalette';
+import { useStored } from './ServicesProvider';
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const chosen = useStored((state) => state.records.theme);
+  const system = useColorScheme();
+  const palette = (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
   useEffect(() => {
     void setBackgroundColorAsync(palette.page);
   }, [palette]);

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,7 +9,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { IconButton } from '../components/IconButton';
 import { Notice } from '../components/Notice';
 import { useIsWide } from '../hooks/useIsWide';
-import { useRecordStore, useStored } from '../providers/StorageProvider';
+import { watchForeground } from '../lib/foreground';
+import { useServices, useStored } from '../providers/ServicesProvider';
 import { FONT_FILES } from '../theme/fonts';
 import { COLUMN } from '../theme/sizes';
 import { usePalette } from '../theme/usePalette';
@@ -21,7 +23,7 @@ const STATION_SHEET = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-/** The stack of screens, as a panel beside the map where there is room, with any storage problem shown beneath whichever is open. */
+/** The stack of screens, as a panel beside the map where there is room. */
 export function AppFrame() {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -29,17 +31,25 @@ export function AppFrame() {
   const isWide = useIsWide();
   // Labels draw in the system's font for the moment that this takes.
   useFonts(FONT_FILES);
-  const store = useRecordStore();
+  const { store, guide } = useServices();
+  useEffect(() => watchForeground((isInFront) => isInFront && void guide.reconcile()), [guide]);
+  const isOverMap = ['/', '/station'].includes(usePathname()) && !isWide;
   const problem = useStored((state) => state.problem);
   return (
     <GestureHandlerRootView style={[styles.frame, { backgroundColor: palette.tray }]}>
-      {/* Every screen has the dark band under the status bar. */}
-      <StatusBar style="light" />
+      {/* Away from the map it lies on the band, which is dark in both themes. */}
+      <StatusBar style={isOverMap && !palette.isDark ? 'dark' : 'light'} />
       {/* The stack keeps its place in the tree across a fold, and so keeps what was open. */}
       <View style={styles.panes}>
         <View style={isWide ? [styles.panel, { width: PANEL_WIDTH + insets.left }] : styles.frame}>
           <SafeAreaInsetsContext value={isWide ? { ...insets, right: 0 } : insets}>
-            <Stack screenOptions={{ headerShown: false, title: t('app.name') }}>
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                title: t('app.name'),
+                contentStyle: { backgroundColor: palette.tray },
+              }}
+            >
               <Stack.Screen name="index" />
               <Stack.Screen name="station" options={STATION_SHEET} />
             </Stack>

@@ -1,31 +1,43 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BandHeading } from '../components/BandHeading';
 import { BandPage } from '../components/BandPage';
+import { Button } from '../components/Button';
 import { DeadEnd } from '../components/DeadEnd';
 import { StepTimeline } from '../components/journey/StepTimeline';
 import { useIsWide } from '../hooks/useIsWide';
+import { useLastTrip, useRecentTrip } from '../hooks/useRememberedTrip';
 import { useShowOnMap } from '../hooks/useShowOnMap';
 import { goBack, useOptions, useTripLink } from '../hooks/useTripLink';
 import { useNetwork } from '../providers/NetworkProvider';
+import { useServices } from '../providers/ServicesProvider';
+import { useStatus } from '../providers/StatusProvider';
 import { optionSummary, optionText } from '../wording/optionText';
 import { RoutePreview } from './RoutePreview';
 
 export function JourneyScreen() {
   const { t } = useTranslation();
   const { lookup } = useNetwork();
+  const { board } = useStatus();
+  const { guide } = useServices();
   const { ends } = useTripLink();
   const { option: wanted = 'fastest' } = useLocalSearchParams();
   const options = useOptions(ends);
   const option = options.find(({ labels }) => labels.some((label) => label === wanted));
   const isWide = useIsWide();
   useShowOnMap({ steps: isWide ? option?.steps : undefined });
+  useLastTrip(option ? ends : null);
+  useRecentTrip(option ? ends : null);
 
   if (!option) {
     return (
       <DeadEnd title={t('failure.journeyTitle')} hint={t('failure.journeyHint')} onLeave={goBack} />
     );
   }
+  const start = (): void => {
+    void guide.start(option);
+    router.navigate('/active');
+  };
   return (
     <BandPage
       band={
@@ -35,9 +47,10 @@ export function JourneyScreen() {
           onBack={goBack}
         />
       }
+      footer={<Button label={t('journey.start')} onPress={start} />}
     >
       {isWide ? null : <RoutePreview steps={option.steps} />}
-      <StepTimeline steps={option.steps} lookup={lookup} />
+      <StepTimeline steps={option.steps} lookup={lookup} board={board} />
     </BandPage>
   );
 }

@@ -1,49 +1,42 @@
 import { router, usePathname } from 'expo-router';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../components/Button';
-import { Copy } from '../components/Copy';
 import { DiagramView } from '../components/diagram/DiagramView';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
 import { boxOfStations, routeShape } from '../core/diagram/geometry';
+import { openingViewport } from '../core/diagram/openingViewport';
 import type { Viewport } from '../core/diagram/types';
 import { useIsWide } from '../hooks/useIsWide';
 import { useMapScene, useSetMapScene } from '../providers/MapSceneProvider';
 import { useNetwork } from '../providers/NetworkProvider';
-import { useRecordStore, useStored } from '../providers/StorageProvider';
-import { COLUMN, SHEET_SHARE } from '../theme/sizes';
+import { useRecordStore } from '../providers/ServicesProvider';
+import { SHEET_SHARE } from '../theme/sizes';
 import { usePalette } from '../theme/usePalette';
+import { MapControls } from './MapControls';
 
-const OXFORD_CIRCUS = '940GZZLUOXC';
-const SEARCH_BAR_HEIGHT = 72;
-
-/** The map and its controls: the root screen on a phone, and beside the panel on a wide screen. */
+/** The root screen on a phone, and beside the panel on a wide screen. */
 export function MainMap() {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { lookup, diagram } = useNetwork();
   const store = useRecordStore();
-  const isLoaded = useStored((state) => state.isLoaded);
   const isWide = useIsWide();
-  const pathname = usePathname();
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isCardOpen = usePathname() === '/station';
+  const { top, right, bottom, left: windowLeft } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { steps, stationId, isFramed } = useMapScene();
   const setScene = useSetMapScene();
+  const [covered, setCovered] = useState({ top, bottom });
 
   const route = useMemo(() => steps && routeShape(diagram, steps), [diagram, steps]);
   // The panel covers the left safe area on a wide screen, and the sheet the foot of a narrow one.
-  const clearLeft = isWide ? 0 : left;
-  const clearBottom = isWide ? bottom : height * SHEET_SHARE;
+  const left = isWide ? 0 : windowLeft;
+  const foot = isWide ? covered.bottom : height * SHEET_SHARE;
   const focus = useMemo(() => {
     const stationIds = route?.stationIds ?? (stationId && [stationId]);
     if (!stationIds || isFramed) return null;
-    const insets = { top: top + SEARCH_BAR_HEIGHT, right, bottom: clearBottom, left: clearLeft };
+    const insets = { top: covered.top, right, bottom: foot, left };
     return { box: boxOfStations(diagram, stationIds), insets };
-  }, [diagram, route, stationId, isFramed, top, right, clearBottom, clearLeft]);
+  }, [diagram, route, stationId, isFramed, covered.top, right, foot, left]);
 
   function remember(viewport: Viewport): void {
     void store.update('viewport', () => viewport);
@@ -51,45 +44,28 @@ export function MainMap() {
   }
 
   function openStation(id: string): void {
-    if (pathname === '/station') router.setParams({ id });
+    if (isCardOpen) router.setParams({ id });
     else router.push({ pathname: '/station', params: { id } });
   }
 
-  const { mapX: x, mapY: y } = lookup.station(OXFORD_CIRCUS);
-  const sides = { left: clearLeft + 12, right: right + 12 };
+  // Beside the panel, the status bar's strip carries on the panel's band.
+  const strip = { height: top, backgroundColor: isWide ? palette.band : palette.page };
   return (
     <View style={styles.fill}>
-      {isLoaded ? (
-        <DiagramView
-          diagram={diagram}
-          lookup={lookup}
-          scene={{ route, selectedStationId: stationId }}
-          initialViewport={store.getState().records.viewport ?? { centre: { x, y }, zoom: 1 }}
-          focus={focus}
-          onSettle={remember}
-          onStationPress={openStation}
-        />
-      ) : null}
-      <View style={[styles.statusBar, { height: top, backgroundColor: palette.band }]} />
-      <View style={[styles.controls, sides, { top: top + 12 }]}>
-        <Tappable
-          aria-label={t('search.station')}
-          onPress={() => router.navigate('/search')}
-          style={[
-            COLUMN,
-            styles.search,
-            { backgroundColor: palette.card, boxShadow: `0 3px 10px ${palette.scrim}` },
-          ]}
-        >
-          <Icon name="search-outline" colour={palette.accent} />
-          <Copy ink="secondary">{t('search.station')}</Copy>
-        </Tappable>
-      </View>
-      {isWide ? null : (
-        <View style={[styles.controls, sides, { bottom: bottom + 16 }]}>
-          <Button label={t('common.planTrip')} onPress={() => router.push('/planner')} />
-        </View>
-      )}
+      <DiagramView
+        diagram={diagram}
+        lookup={lookup}
+        scene={{ route, selectedStationId: stationId }}
+        initialViewport={openingViewport(store.getState().records.viewport, lookup)}
+        focus={focus}
+        onSettle={remember}
+        onStationPress={openStation}
+      />
+      <View style={[styles.statusBar, strip]} />
+      <MapControls
+        safeArea={{ top, right, bottom, left }}
+        onCover={(edge, points) => setCovered((last) => ({ ...last, [edge]: points }))}
+      />
     </View>
   );
 }
@@ -97,13 +73,4 @@ export function MainMap() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   statusBar: { position: 'absolute', top: 0, left: 0, right: 0 },
-  controls: { position: 'absolute', pointerEvents: 'box-none' },
-  search: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: 48,
-    borderRadius: 15,
-    paddingHorizontal: 14,
-  },
 });

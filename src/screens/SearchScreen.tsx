@@ -7,11 +7,15 @@ import { Notice } from '../components/Notice';
 import { SearchField } from '../components/search/SearchField';
 import { StationList } from '../components/search/StationList';
 import type { Station } from '../core/network/types';
-import { withRecentStation } from '../core/storage/records';
+import { withRecentStation } from '../core/places/recents';
+import { PLACE_KINDS } from '../core/places/savedPlaces';
+import { useSavedPlaces } from '../hooks/useSavedPlaces';
 import { useStationSearch } from '../hooks/useStationSearch';
 import { goBack, toParams, useTripLink } from '../hooks/useTripLink';
 import { useNetwork } from '../providers/NetworkProvider';
-import { useRecordStore } from '../providers/StorageProvider';
+import { useRecordStore } from '../providers/ServicesProvider';
+
+const FILLABLE = ['from', 'to', ...PLACE_KINDS] as const;
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -19,13 +23,17 @@ export function SearchScreen() {
   const store = useRecordStore();
   const { ends } = useTripLink();
   const params = useLocalSearchParams();
-  // Without an end of a trip to fill, the search is the map's.
-  const end = params.end === 'from' || params.end === 'to' ? params.end : 'station';
+  // With nothing else to fill, the search is the map's.
+  const end = FILLABLE.find((name) => name === params.end) ?? 'station';
+  const { save } = useSavedPlaces();
   const { query, setQuery, isBlank, stations } = useStationSearch();
 
   function select(station: Station): void {
     if (end === 'station') {
       router.replace({ pathname: '/station', params: { id: station.id } });
+    } else if (end === 'home' || end === 'work') {
+      save(end, station);
+      goBack();
     } else {
       router.dismissTo({ pathname: '/planner', params: toParams({ ...ends, [end]: station }) });
     }

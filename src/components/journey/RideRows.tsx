@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Lookup } from '../../core/network/lookup';
 import type { RideStep } from '../../core/planning/types';
+import type { StatusBoard } from '../../core/status/types';
 import { lineColour } from '../../theme/lineColours';
 import { usePalette } from '../../theme/usePalette';
 import { lineName } from '../../wording/phrases';
@@ -11,17 +12,22 @@ import { Copy } from '../Copy';
 import { Icon } from '../Icon';
 import { LineBadge } from '../LineBadge';
 import { Notice } from '../Notice';
+import { LineWarnings } from '../status/LineWarnings';
 import { Tappable } from '../Tappable';
 import { TimelineRow } from './TimelineRow';
 
 export function RideRows({
   step,
   lookup,
+  board,
   isLast,
+  isCurrent = false,
 }: {
   step: RideStep;
   lookup: Lookup;
+  board: StatusBoard | null;
   isLast: boolean;
+  isCurrent?: boolean;
 }) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -32,7 +38,7 @@ export function RideRows({
 
   return (
     <>
-      <TimelineRow marker="ring" colour={colour}>
+      <TimelineRow marker={isCurrent ? { icon: 'subway', isFilled: true } : 'ring'} colour={colour}>
         <Copy role="heading" aria-level={2} size="stop">
           {lookup.station(step.fromStationId).name}
         </Copy>
@@ -50,6 +56,7 @@ export function RideRows({
             {other}
           </Copy>
         ))}
+        <LineWarnings steps={[step]} board={board} lookup={lookup} hasReasons />
         {text.notes.map((note) => (
           <Notice key={note} text={note} />
         ))}

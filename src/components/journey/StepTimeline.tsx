@@ -1,26 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Lookup } from '../../core/network/lookup';
-import type { ChangeStep, Step } from '../../core/planning/types';
+import type { Step } from '../../core/planning/types';
+import type { StatusBoard } from '../../core/status/types';
 import { usePalette } from '../../theme/usePalette';
-import { changeText } from '../../wording/stepText';
 import { Copy } from '../Copy';
-import { RideRows } from './RideRows';
+import { BriefRow } from './BriefRow';
+import { StepRows } from './StepRows';
 import { TimelineRow } from './TimelineRow';
 
-export function StepTimeline({ steps, lookup }: { steps: Step[]; lookup: Lookup }) {
+export function StepTimeline({
+  steps,
+  lookup,
+  board,
+  currentIndex,
+}: {
+  steps: Step[];
+  lookup: Lookup;
+  board: StatusBoard | null;
+  /** In a journey under way, the step to show in full. */
+  currentIndex?: number;
+}) {
   const { t } = useTranslation();
   const { text } = usePalette();
   const last = steps[steps.length - 1];
   return (
     <View>
-      {steps.map((step, index) =>
-        step.kind === 'ride' ? (
-          <RideRows key={index} step={step} lookup={lookup} isLast={step === last} />
-        ) : (
-          <ChangeRow key={index} step={step} lookup={lookup} />
-        ),
-      )}
+      {steps.map((step, index) => {
+        const row = { step, lookup, board, isLast: step === last };
+        if (currentIndex === undefined || index === currentIndex)
+          return <StepRows key={index} {...row} isCurrent={index === currentIndex} />;
+        // Someone changing needs all of the next train's signs and notes.
+        if (index === currentIndex + 1 && step.kind === 'ride')
+          return <StepRows key={index} {...row} />;
+        return <BriefRow key={index} {...row} isPassed={index < currentIndex} />;
+      })}
       {last.kind === 'change' ? (
         <TimelineRow marker={{ icon: 'flag' }} colour={text} rail="none">
           <Copy size="stop">
@@ -29,22 +43,5 @@ export function StepTimeline({ steps, lookup }: { steps: Step[]; lookup: Lookup 
         </TimelineRow>
       ) : null}
     </View>
-  );
-}
-
-function ChangeRow({ step, lookup }: { step: ChangeStep; lookup: Lookup }) {
-  const { secondary } = usePalette();
-  const { title, way, time } = changeText(step, lookup);
-  const icon = step.changeKind === 'samePlatform' ? 'time-outline' : 'walk';
-  return (
-    <TimelineRow marker={{ icon }} colour={secondary} rail="thin">
-      <Copy>{title}</Copy>
-      <Copy size="subtitle" ink="secondary">
-        {way}
-      </Copy>
-      <Copy size="subtitle" ink="secondary">
-        {time}
-      </Copy>
-    </TimelineRow>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { inkOn } from '../../theme/lineColours';
 import { usePalette } from '../../theme/usePalette';
 import { Icon, type IconName } from '../Icon';
 
@@ -10,7 +11,8 @@ export function TimelineRow({
   rail = 'solid',
   children,
 }: {
-  marker: 'ring' | 'dot' | { icon: IconName };
+  /** A filled icon marks where the traveller is. */
+  marker: 'ring' | 'dot' | { icon: IconName; isFilled?: boolean };
   colour: string;
   rail?: 'solid' | 'thin' | 'none';
   children: ReactNode;
@@ -24,7 +26,9 @@ export function TimelineRow({
         {typeof marker === 'string' ? (
           <View style={[styles[marker], { borderColor: colour, backgroundColor: card }]} />
         ) : (
-          <Icon name={marker.icon} size={22} colour={colour} />
+          <View style={marker.isFilled && [styles.disc, { backgroundColor: colour }]}>
+            <Icon name={marker.icon} size={22} colour={marker.isFilled ? inkOn(colour) : colour} />
+          </View>
         )}
       </View>
       <View style={styles.content}>{children}</View>
@@ -38,6 +42,14 @@ const styles = StyleSheet.create({
   rail: { position: 'absolute', top: 10, bottom: -10, width: 5 },
   thinRail: { position: 'absolute', top: 26, bottom: 4, width: 2 },
   ring: { width: 18, height: 18, borderRadius: 9, borderWidth: 3, marginTop: 2 },
+  disc: {
+    width: 38,
+    height: 38,
+    borderRadius: 19,
+    marginTop: -7,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   dot: { width: 11, height: 11, borderRadius: 6, borderWidth: 2, marginTop: 4 },
   content: { flex: 1, gap: 6, paddingBottom: 16 },
 });

@@ -2,23 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Lookup } from '../../core/network/lookup';
 import type { JourneyOption } from '../../core/planning/types';
+import { warningsFor } from '../../core/status/reports';
+import type { StatusBoard } from '../../core/status/types';
 import { usePalette } from '../../theme/usePalette';
 import { optionSummary, optionText } from '../../wording/optionText';
 import { lineName } from '../../wording/phrases';
+import { warningText } from '../../wording/statusText';
 import { Copy } from '../Copy';
 import { Icon } from '../Icon';
 import { LineBadge } from '../LineBadge';
+import { LineWarnings } from '../status/LineWarnings';
 import { Tappable } from '../Tappable';
 
 export function OptionCard({
   option,
   fastest,
   lookup,
+  board,
   onOpen,
 }: {
   option: JourneyOption;
   fastest: JourneyOption;
   lookup: Lookup;
+  board: StatusBoard | null;
   onOpen: () => void;
 }) {
   const { t } = useTranslation();
@@ -30,10 +36,17 @@ export function OptionCard({
     return step.fromStationId === step.toStationId ? [] : null;
   });
   const spokenLegs = legs.map((line) => (line ? lineName(line) : t('option.walk'))).join(', ');
+  const spokenWarnings = board
+    ? warningsFor(option.steps, board).map((report) =>
+        t('option.warning', { text: warningText(report, board, lookup) }),
+      )
+    : [];
 
   return (
     <Tappable
-      aria-label={[optionSummary(text), spokenLegs, text.changeAt ?? []].flat().join('. ')}
+      aria-label={[optionSummary(text), spokenLegs, text.changeAt ?? [], spokenWarnings]
+        .flat()
+        .join('. ')}
       onPress={onOpen}
       style={[
         styles.card,
@@ -84,6 +97,7 @@ export function OptionCard({
           {text.changeAt}
         </Copy>
       ) : null}
+      <LineWarnings steps={option.steps} board={board} lookup={lookup} />
     </Tappable>
   );
 }

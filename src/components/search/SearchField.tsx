@@ -16,7 +16,7 @@ export function SearchField({
   onSubmit: () => void;
 }) {
   const { t } = useTranslation();
-  const { card, accent, text, secondary } = usePalette();
+  const { card, accent, text, secondary, isDark } = usePalette();
   return (
     <View style={[styles.box, { backgroundColor: card }]}>
       <Icon name="search-outline" colour={accent} />
@@ -32,6 +32,7 @@ export function SearchField({
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[styles.input, { color: text }]}
       />
       {value ? (

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Line, Station } from '../../core/network/types';
 import { usePalette } from '../../theme/usePalette';
-import { listOf } from '../../wording/phrases';
+import { lineName, listOf } from '../../wording/phrases';
 import { Copy } from '../Copy';
 import { IconButton } from '../IconButton';
 import { LineBadge } from '../LineBadge';
+import { Notice } from '../Notice';
 
 export function StationSummary({
-  station: { name, zones },
+  station: { name, zones, rareLineIds },
   lines,
   onClose,
 }: {
@@ -41,6 +42,11 @@ export function StationSummary({
           <LineBadge key={line.id} line={line} />
         ))}
       </View>
+      {lines
+        .filter(({ id }) => rareLineIds?.includes(id))
+        .map((line) => (
+          <Notice key={line.id} text={t('station.rare', { line: lineName(line) })} />
+        ))}
     </>
   );
 }

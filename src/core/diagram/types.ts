@@ -41,6 +41,3 @@ export type Diagram = {
 };
 
 export type Viewport = { centre: { x: number; y: number }; zoom: number };
-
-/** A stretch of a journey: every station along it, passed or called at. A walk has no line. */
-export type RouteLeg = { lineId: string | null; stationIds: string[] };

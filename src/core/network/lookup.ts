@@ -4,8 +4,8 @@ import type { Directory, Line, Station } from './types';
 export type Lookup = Directory & {
   line: (id: string) => Line;
   station: (id: string) => Station;
-
-  hasStation: (id: string) => boolean;
+  /** For an id from outside: a link, or storage. */
+  findStation: (id?: string | null) => Station | null;
 };
 
 export function createLookup({ lines, stations }: Directory): Lookup {
@@ -16,6 +16,6 @@ export function createLookup({ lines, stations }: Directory): Lookup {
     stations,
     line: (id) => lineById.get(id)!,
     station: (id) => stationById.get(id)!,
-    hasStation: (id) => stationById.has(id),
+    findStation: (id) => stationById.get(id ?? '') ?? null,
   };
 }

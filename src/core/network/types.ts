@@ -1,4 +1,6 @@
-export type Compass = 'Northbound' | 'Eastbound' | 'Southbound' | 'Westbound';
+export const COMPASS = ['Northbound', 'Eastbound', 'Southbound', 'Westbound'] as const;
+
+export type Compass = (typeof COMPASS)[number];
 
 export type Line = {
   id: string;
@@ -23,6 +25,8 @@ export type Station = {
   mapY: number;
   isInterchange: boolean;
   lineIds: string[];
+  /** Those of its lines that call too seldom to be routed over. */
+  rareLineIds?: string[];
 };
 
 /** Where one line's trains stop at a station, going one way. */
@@ -65,7 +69,15 @@ export type Edge = {
   isEstimate?: true;
 };
 
-export type ChangeKind = 'samePlatform' | 'acrossPlatform' | 'inside' | 'street' | 'acrossStreet';
+export const CHANGE_KINDS = [
+  'samePlatform',
+  'acrossPlatform',
+  'inside',
+  'street',
+  'acrossStreet',
+] as const;
+
+export type ChangeKind = (typeof CHANGE_KINDS)[number];
 
 /** A way on foot from any of some platforms to any of some others. */
 export type Footpath = {

@@ -1,3 +1,4 @@
+import { Observable } from '../Observable';
 import {
   decodeRecord,
   EMPTY_RECORDS,
@@ -19,9 +20,9 @@ const NAMES = Object.keys(EMPTY_RECORDS) as RecordName[];
 const keyOf = (name: RecordName): string => `tunnelwise.${name}`;
 
 /** What the traveller has saved. A change shows at once, and is written in order behind it. */
-export class RecordStore {
-  private state: StoreState = { records: EMPTY_RECORDS, isLoaded: false, problem: null };
-  private readonly listeners = new Set<() => void>();
+export class RecordStore extends Observable<StoreState> {
+  /** Resolves once every record has been read, or has failed to be. */
+  readonly loaded: Promise<void>;
   /** For each record not yet read, the changes to replay on it once it has been. */
   private readonly unread = new Map<RecordName, ((records: Records) => Records)[]>(
     NAMES.map((name) => [name, []]),
@@ -30,17 +31,11 @@ export class RecordStore {
   private work: Promise<void>;
 
   constructor(private readonly device: KeyValueStore) {
-    this.work = Promise.all(NAMES.map((name) => this.read(name))).then(() =>
+    super({ records: EMPTY_RECORDS, isLoaded: false, problem: null });
+    this.work = this.loaded = Promise.all(NAMES.map((name) => this.read(name))).then(() =>
       this.set({ isLoaded: true }),
     );
   }
-
-  getState = (): StoreState => this.state;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   dismissProblem = (): void => this.set({ problem: null });
 
@@ -56,21 +51,11 @@ export class RecordStore {
     return (this.work = this.work.then(() => this.save()));
   }
 
-  private set(changes: Partial<StoreState>): void {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
-  }
-
   private async read(name: RecordName): Promise<void> {
     try {
       const text = await this.device.getItem(keyOf(name));
-      let value = text === null ? EMPTY_RECORDS[name] : decodeRecord(name, text);
-      if (value === undefined) {
-        // Kept, since it may be the work of a later release.
-        await this.device.setItem(`${keyOf(name)}.damaged`, text!);
-        value = EMPTY_RECORDS[name];
-        this.set({ problem: 'damaged' });
-      }
+      const { value, isWhole } = decodeRecord(name, text ?? encodeRecord(EMPTY_RECORDS[name]));
+      if (text !== null && !isWhole) await this.setAside(name, text);
       const stored: Records = { ...this.state.records, [name]: value };
       const changes = this.unread.get(name)!;
       this.unread.delete(name);
@@ -78,6 +63,14 @@ export class RecordStore {
     } catch {
       this.set({ problem: 'unreadable' });
     }
+  }
+
+  /** Keeps a copy, since it may be the work of a later release, and reports it once. */
+  private async setAside(name: RecordName, text: string): Promise<void> {
+    const key = `${keyOf(name)}.damaged`;
+    if ((await this.device.getItem(key)) === text) return;
+    await this.device.setItem(key, text);
+    this.set({ problem: 'damaged' });
   }
 
   /** Writes every unsaved record, those whose last write failed included. */

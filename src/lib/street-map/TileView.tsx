@@ -1,6 +1,6 @@
-import Constants from 'expo-constants';
 import { WebView } from 'react-native-webview';
 import type { Tile } from '../../core/streets/streetMap';
+import { USER_AGENT } from '../appIdentity';
 import { TILE_ORIGIN } from './openStreetMap';
 
 export type TileViewProps = { tiles: Tile[]; onLoad: () => void; onFail: () => void };
@@ -21,8 +21,7 @@ export function TileView({ tiles, onLoad, onFail }: TileViewProps) {
   return (
     <WebView
       source={{ html: page(tiles) }}
-      // OpenStreetMap blocks clients that do not name themselves.
-      userAgent={`Tunnelwise/${Constants.expoConfig?.version}`}
+      userAgent={USER_AGENT}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
       onMessage={({ nativeEvent }) => (nativeEvent.data === 'loaded' ? onLoad() : onFail())}

@@ -1,17 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createLookup } from '../../core/network/lookup';
-import { planTrip } from '../../core/planning/planTrip';
-import { buildGraph } from '../../core/routing/graph';
-import { NETWORK } from '../../data/network';
+import { LOOKUP as lookup } from '../../data/directory';
+import { optionsBetween } from '../../testing/plannedTrips';
 import { optionText } from '../optionText';
 import { stepSentences } from '../stepText';
 
-const lookup = createLookup(NETWORK);
-const graph = buildGraph(NETWORK);
-const idOf = (name: string) => NETWORK.stations.find((station) => station.name === name)!.id;
-
 function plan(from: string, to: string) {
-  const options = planTrip(graph, { fromStationId: idOf(from), toStationId: idOf(to) });
+  const options = optionsBetween(from, to);
   return options.map((option) => ({
     ...option,
     card: optionText(option, options[0], lookup),

@@ -5,9 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { boxOfStations } from '../../../core/diagram/geometry';
 import type { Viewport } from '../../../core/diagram/types';
-import { createLookup } from '../../../core/network/lookup';
 import { DIAGRAM } from '../../../data/diagramData';
-import { NETWORK } from '../../../data/network';
+import { LOOKUP as lookup } from '../../../data/directory';
 import { translations } from '../../../lib/i18n';
 import { DiagramView } from '../DiagramView';
 
@@ -17,7 +16,6 @@ jest.mock('react-native-worklets', () => ({
   getUIRuntimeHolder: () => ({}),
 }));
 
-const lookup = createLookup(NETWORK);
 const OXFORD_CIRCUS = lookup.station('940GZZLUOXC');
 const START: Viewport = { centre: { x: OXFORD_CIRCUS.mapX, y: OXFORD_CIRCUS.mapY }, zoom: 1 };
 const onRender = jest.fn();

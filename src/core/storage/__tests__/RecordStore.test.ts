@@ -1,15 +1,17 @@
 import { expect, it } from 'vitest';
-import { withRecentStation } from '../records';
+import { LOOKUP } from '../../../data/directory';
+import { followable } from '../../journey/activeJourney';
+import { withRecentStation } from '../../places/recents';
+import { EMPTY_RECORDS } from '../records';
 import { RecordStore } from '../RecordStore';
+import STORED from './storedFormat1.json';
 
 const RECENT = 'tunnelwise.recentStationIds';
 const ORIGIN = 'tunnelwise.lastFromStationId';
 // As the first release writes them: every later release must still open these.
-const VERSION_1 = {
-  [RECENT]: '{"version":1,"value":["HUBBAN"]}',
-  [ORIGIN]: '{"version":1,"value":"HUBBRX"}',
-  'tunnelwise.viewport': '{"version":1,"value":{"centre":{"x":10,"y":20},"zoom":2}}',
-};
+const VERSION_1 = Object.fromEntries(
+  Object.entries(STORED).map(([key, record]) => [key, JSON.stringify(record)]),
+);
 
 function device(items: Record<string, string>) {
   const self = {
@@ -38,11 +40,11 @@ const visit = (store: RecordStore, id: string) =>
 const saved = async (disk: ReturnType<typeof device>) => (await open(disk)).getState().records;
 
 it('opens the first stored format', async () => {
-  expect(await saved(device(VERSION_1))).toEqual({
-    recentStationIds: ['HUBBAN'],
-    lastFromStationId: 'HUBBRX',
-    viewport: { centre: { x: 10, y: 20 }, zoom: 2 },
-  });
+  const { records, problem } = (await open(device(VERSION_1))).getState();
+  expect(problem).toBeNull();
+  for (const [name, value] of Object.entries(records))
+    expect(value).toEqual(STORED[`tunnelwise.${name}`].value);
+  expect(followable(records.activeJourney, LOOKUP)).toBe(records.activeJourney);
 });
 
 it('keeps quick changes made before the first read, and what was there', async () => {
@@ -61,12 +63,32 @@ it.each(['{"vers', 'null', '{"version":1,"value":7}', '{"version":2,"value":"HUB
       records: { recentStationIds: ['HUBBAN'], lastFromStationId: null },
     });
     expect(disk.items[`${ORIGIN}.damaged`]).toBe(text);
+    expect((await open(disk)).getState().problem).toBeNull();
   },
 );
 
 it('drops a damaged entry alone', async () => {
   const disk = device({ [RECENT]: '{"version":1,"value":["a",7,"b"]}' });
   expect((await saved(disk)).recentStationIds).toEqual(['a', 'b']);
+  expect(disk.items[`${RECENT}.damaged`]).toContain('7');
+});
+
+it('keeps Work when Home is damaged, but no part of a damaged status', async () => {
+  const spoil = (key: string) => ({ [key]: VERSION_1[key].replace('"2027', '"x') });
+  const records = await saved(
+    device({ ...spoil('tunnelwise.savedPlaces'), ...spoil('tunnelwise.lineStatuses') }),
+  );
+  expect(records.savedPlaces.map(({ kind }) => kind)).toEqual(['work']);
+  expect(records.lineStatuses).toEqual([]);
+});
+
+it('sets aside a journey that has no such step', async () => {
+  const key = 'tunnelwise.activeJourney';
+  const disk = device({ [key]: VERSION_1[key].replace('"stepIndex":1', '"stepIndex":9') });
+  expect((await open(disk)).getState()).toMatchObject({
+    problem: 'damaged',
+    records: { activeJourney: null },
+  });
 });
 
 it('overwrites nothing that it could not read, and catches up once it can', async () => {
@@ -88,8 +110,8 @@ it('reports a failed write, and retries it with the next', async () => {
   disk.failsToWrite = false;
   await store.update('lastFromStationId', () => 'b');
   expect(await saved(disk)).toEqual({
+    ...EMPTY_RECORDS,
     recentStationIds: ['a'],
     lastFromStationId: 'b',
-    viewport: null,
   });
 });

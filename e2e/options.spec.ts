@@ -1,7 +1,5 @@
-import { expect, test } from '@playwright/test';
 import { cards, planTrip } from './support/app';
-
-// Checks 1, 2 and 11 need the map, and are in map.spec.ts.
+import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page, context }) => {
   await page.goto('/planner', { waitUntil: 'networkidle' });

@@ -1,0 +1,1 @@
+export { ActiveJourneyScreen as default } from '../src/screens/ActiveJourneyScreen';

@@ -1,0 +1,39 @@
+import { button, cards, pick, planTrip } from './support/app';
+import { expect, STATUS_URL, test } from './support/test';
+
+test('a tour of the app sends only the status request, and tiles for an open card', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const requests = [];
+  context.on('request', (request) => requests.push(request));
+  page.on('websocket', (socket) => requests.push(socket));
+  const outside = () => requests.map((one) => one.url()).filter((url) => !url.startsWith(baseURL));
+
+  await page.goto('/');
+  await button(page, 'Home').click();
+  await button(page, 'Choose a station').click();
+  await pick(page, 'Angel');
+  await button(page, 'Home').click();
+  await planTrip(page, 'Brixton', 'Epping');
+  await cards(page).first().click();
+  for (const name of ['Start', 'Next step', 'End', 'Recents', 'Back', 'Settings', /^About/])
+    await button(page, name).click();
+  for (const name of ['Back', 'Back', /^Line status/, 'Refresh', 'Back', 'Find a station'])
+    await button(page, name).click();
+  expect(outside()).toEqual([STATUS_URL, STATUS_URL]);
+
+  await pick(page, 'Morden');
+  await expect.poll(() => outside().length).toBeGreaterThan(2);
+  for (const url of outside().slice(2))
+    expect(url).toMatch(/^https:\/\/tile\.openstreetmap\.org\/16\/\d+\/\d+\.png$/);
+
+  // Every request to the outside, in full. The others fetch the app's own files.
+  for (const request of requests) {
+    expect([request.method(), request.postData()]).toEqual(['GET', null]);
+    const isOwn = request.url().startsWith(baseURL);
+    const sent = JSON.stringify([request.url(), isOwn ? {} : await request.allHeaders()]);
+    expect(sent).not.toMatch(/angel|brixton|epping|morden|HUB[A-Z]{3}|940GZZ|cookie/i);
+  }
+});
