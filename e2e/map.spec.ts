@@ -1,4 +1,4 @@
-import { cards, field, planTrip, searchBox, stationRow } from './support/app';
+import { cards, field, openThenGoOffline, planTrip, searchBox, stationRow } from './support/app';
 import { drag, drawing, mapMiddle, pinchOpen, viewport } from './support/map';
 import { expect, test } from './support/test';
 
@@ -13,12 +13,8 @@ for (const [name, size] of Object.entries(SIZES)) {
   test.describe(name, () => {
     test.use({ viewport: size });
 
-    test('check 1, offline planning: options with times and a map highlight', async ({
-      page,
-      context,
-    }) => {
-      await page.goto('/', { waitUntil: 'networkidle' });
-      await context.setOffline(true);
+    test('check 1, offline planning: options with times and a map highlight', async ({ page }) => {
+      await openThenGoOffline(page, '/');
       if (size.width < 600) await page.getByRole('button', { name: 'Plan a trip' }).click();
       await planTrip(page, 'Brixton', 'Angel');
       await expect(cards(page).first()).toHaveAccessibleName(/^Fastest.*\d+ min, 1 change/);
@@ -87,6 +83,7 @@ test('a tap opens the station card, whose Route fills To', async ({ page, contex
   await expect(page.getByRole('link', { name: '© OpenStreetMap contributors' })).toBeVisible();
   const tile = page.getByRole('img', { name: 'Street map around Oxford Circus' }).locator('img');
   await expect(tile.first()).toHaveJSProperty('naturalWidth', 256);
+  await page.waitForFunction(() => document.fonts.status === 'loaded');
   await context.setOffline(true);
   await expect(page.getByText('Map needs a connection')).toBeVisible();
   await page.getByRole('button', { name: 'Route' }).click();

@@ -1,9 +1,8 @@
-import { cards, planTrip } from './support/app';
+import { cards, openThenGoOffline, planTrip } from './support/app';
 import { expect, test } from './support/test';
 
-test.beforeEach(async ({ page, context }) => {
-  await page.goto('/planner', { waitUntil: 'networkidle' });
-  await context.setOffline(true);
+test.beforeEach(async ({ page }) => {
+  await openThenGoOffline(page, '/planner');
 });
 
 test('check 3, no change: a same-line trip has a No change option', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { cards, choose, field, planTrip, searchBox, stationRow } from './support/app';
+import { cards, choose, field, go, planTrip, searchBox, stationRow } from './support/app';
 import { expect, test } from './support/test';
 
 test('From defaults to the last origin, and recent stations survive a restart', async ({
@@ -9,7 +9,7 @@ test('From defaults to the last origin, and recent stations survive a restart', 
   await page.goto('/planner');
   await expect(field(page, 'From')).toHaveAccessibleName('From: Brixton');
   await expect(field(page, 'To')).toHaveAccessibleName('To: Choose a station');
-  await field(page, 'To').click();
+  await go(field(page, 'To'));
   await expect(page.getByRole('button', { name: /, / })).toHaveText([/^Angel/, /^Brixton/]);
 });
 
@@ -22,17 +22,17 @@ test('swap exchanges the ends, a blank one too', async ({ page }) => {
   await expect(field(page, 'To')).toHaveAccessibleName('To: Brixton');
   await choose(page, 'From', 'Angel');
   await swap.click();
-  await cards(page).first().click();
+  await go(cards(page).first());
   await expect(page.getByRole('heading', { name: 'Brixton to Angel' })).toBeVisible();
 });
 
 test('Back returns to the same results from a journey and from Search', async ({ page }) => {
   await page.goto('/planner');
   await planTrip(page, 'Brixton', 'Angel');
-  await cards(page).first().click();
+  await go(cards(page).first());
   await expect(page.getByText('Get off at Angel')).toBeVisible();
   await page.goBack();
-  await field(page, 'To').click();
+  await go(field(page, 'To'));
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(field(page, 'To')).toHaveAccessibleName('To: Angel');
   await expect(cards(page).first()).toBeVisible();
@@ -60,7 +60,7 @@ test('a linked journey shows its stops on a tap, and goes back to the map', asyn
 
 test('search says when nothing matches, and Enter takes the first match', async ({ page }) => {
   await page.goto('/planner');
-  await field(page, 'To').click();
+  await go(field(page, 'To'));
   await searchBox(page).fill('zzz');
   await expect(page.getByRole('alert')).toHaveText('No station found');
   await searchBox(page).fill('kings cross');
@@ -86,6 +86,6 @@ test('a damaged record is reported and costs no other', async ({ page }) => {
   await page.evaluate(() => localStorage.setItem('tunnelwise.lastFromStationId', '{"vers'));
   await page.goto('/planner');
   await expect(page.getByRole('alert')).toContainText('set aside');
-  await field(page, 'To').click();
+  await go(field(page, 'To'));
   await expect(stationRow(page, 'Angel')).toBeVisible();
 });

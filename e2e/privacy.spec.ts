@@ -1,4 +1,4 @@
-import { button, cards, pick, planTrip } from './support/app';
+import { button, cards, go, pick, planTrip } from './support/app';
 import { expect, STATUS_URL, test } from './support/test';
 
 test('a tour of the app sends only the status request, and tiles for an open card', async ({
@@ -13,15 +13,26 @@ test('a tour of the app sends only the status request, and tiles for an open car
 
   await page.goto('/');
   await button(page, 'Home').click();
-  await button(page, 'Choose a station').click();
+  await go(button(page, 'Choose a station'));
   await pick(page, 'Angel');
-  await button(page, 'Home').click();
+  await go(button(page, 'Home'));
   await planTrip(page, 'Brixton', 'Epping');
-  await cards(page).first().click();
-  for (const name of ['Start', 'Next step', 'End', 'Recents', 'Back', 'Settings', /^About/])
-    await button(page, name).click();
-  for (const name of ['Back', 'Back', /^Line status/, 'Refresh', 'Back', 'Find a station'])
-    await button(page, name).click();
+  await go(cards(page).first());
+  await go(button(page, 'Start'));
+  await button(page, 'Next step').click();
+  for (const name of [
+    'End',
+    'Recents',
+    'Back',
+    'Settings',
+    /^About/,
+    'Back',
+    'Back',
+    /^Line status/,
+  ])
+    await go(button(page, name));
+  await button(page, 'Refresh').click();
+  for (const name of ['Back', 'Find a station']) await go(button(page, name));
   expect(outside()).toEqual([STATUS_URL, STATUS_URL]);
 
   await pick(page, 'Morden');

@@ -1,17 +1,17 @@
-import { button, cards, choose, field, pick, planTrip } from './support/app';
+import { button, cards, choose, field, go, pick, planTrip } from './support/app';
 import { drawing, touchDrag } from './support/map';
 import { expect, test } from './support/test';
 
 const trips = (page) => page.getByRole('button', { name: /^\w+ to \w+/ });
 
 async function back(page, times = 1) {
-  for (let time = 0; time < times; time++) await button(page, 'Back').click();
+  for (let time = 0; time < times; time++) await go(button(page, 'Back'));
 }
 
 async function openTrip(page, from: string, to: string) {
-  await button(page, 'Plan a trip').click();
+  await go(button(page, 'Plan a trip'));
   await planTrip(page, from, to);
-  await cards(page).first().click();
+  await go(cards(page).first());
   await expect(button(page, 'Start')).toBeVisible();
   await back(page, 2);
 }
@@ -19,7 +19,7 @@ async function openTrip(page, from: string, to: string) {
 async function setPlace(page, place: string, station: string) {
   await button(page, place).click();
   await expect(page.getByRole('dialog', { name: `Set your ${place} station` })).toBeVisible();
-  await button(page, 'Choose a station').click();
+  await go(button(page, 'Choose a station'));
   await pick(page, station);
 }
 
@@ -28,7 +28,7 @@ for (const [layout, width] of Object.entries({ phone: 390, tablet: 1180 })) {
     await page.setViewportSize({ width, height: 820 });
     await page.goto('/');
     await setPlace(page, 'Home', 'Brixton');
-    await button(page, 'Home').click();
+    await go(button(page, 'Home'));
     await expect(field(page, 'To')).toHaveAccessibleName('To: Brixton');
     await expect(page.getByText(/^Oxford Circus is the station nearest/)).toBeVisible();
     await expect(cards(page).first()).toBeVisible();
@@ -36,7 +36,7 @@ for (const [layout, width] of Object.entries({ phone: 390, tablet: 1180 })) {
     await choose(page, 'From', 'Angel');
     await expect(page.getByText(/is the station nearest/)).toBeHidden();
     await page.goto('/');
-    await button(page, 'Home').click();
+    await go(button(page, 'Home'));
     await expect(field(page, 'From')).toHaveAccessibleName('From: Angel');
     await expect(cards(page).first()).toBeVisible();
   });
@@ -52,12 +52,12 @@ test('a commuter gets there and back with one tap each way', async ({ page }) =>
     ['Home', 'Bank'],
     ['Work', 'Brixton'],
   ]) {
-    await button(page, place).click();
+    await go(button(page, place));
     await expect(field(page, 'From')).toHaveAccessibleName(`From: ${from}`);
     await back(page);
   }
-  await button(page, 'Settings').click();
-  await button(page, 'Work: Bank. Change').click();
+  await go(button(page, 'Settings'));
+  await go(button(page, 'Work: Bank. Change'));
   await pick(page, 'Angel');
   await button(page, 'Clear Home').click();
   await page.reload();
@@ -70,15 +70,15 @@ test('check 10, recents: three trips, one swiped away, two after a restart', asy
   await openTrip(page, 'Brixton', 'Angel');
   await openTrip(page, 'Bank', 'Oval');
   await openTrip(page, 'Epping', 'Morden');
-  await button(page, 'Recents').click();
+  await go(button(page, 'Recents'));
   await expect(trips(page)).toHaveText([/^Epping/, /^Bank/, /^Brixton/]);
   await touchDrag(page, trips(page).nth(1), -160);
   await expect(trips(page)).toHaveText([/^Epping/, /^Brixton/]);
   await page.reload();
   await expect(trips(page)).toHaveText([/^Epping/, /^Brixton/]);
 
-  await trips(page).last().click();
-  await cards(page).first().click();
+  await go(trips(page).last());
+  await go(cards(page).first());
   await back(page, 2);
   await expect(trips(page)).toHaveText([/^Brixton/, /^Epping/]);
 });
@@ -86,7 +86,7 @@ test('check 10, recents: three trips, one swiped away, two after a restart', asy
 test('a short swipe keeps a trip, and Clear all asks first', async ({ page }) => {
   await page.goto('/');
   await openTrip(page, 'Brixton', 'Angel');
-  await button(page, 'Recents').click();
+  await go(button(page, 'Recents'));
   await touchDrag(page, trips(page), -30);
   await button(page, 'Clear all').click();
   await button(page, 'Cancel').click();
@@ -108,7 +108,7 @@ test('check 12, dark theme: a dark map with legible labels, after a restart too'
   const zoneOne = drawing(page).locator('path[d$="Z"]').last();
   await page.goto('/');
   expect(await luminance(zoneOne)).toBeGreaterThan(0.8);
-  await button(page, 'Settings').click();
+  await go(button(page, 'Settings'));
   await page.getByRole('radio', { name: 'Dark' }).click();
   await back(page);
   for (const restart of [() => {}, () => page.reload()]) {

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { Tone } from '../theme/palettes';
+import { TYPE } from '../theme/sizes';
 import { usePalette } from '../theme/usePalette';
 import { Copy } from './Copy';
 import { ToneIcon } from './ToneIcon';
 
 export function Notice({
+  title,
   text,
   tone = 'info',
   isAlert = false,
   children,
 }: {
+  title?: string;
   text: string;
   tone?: Tone;
   /** Has a screen reader say it as soon as it appears. */
@@ -27,6 +30,7 @@ export function Notice({
         aria-live={isAlert ? 'polite' : undefined}
         style={[styles.text, { color: ink }]}
       >
+        {title ? <Text style={TYPE.badge}>{text ? `${title}\n` : title}</Text> : null}
         {text}
       </Copy>
       {children}

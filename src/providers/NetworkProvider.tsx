@@ -9,17 +9,30 @@ import { LOOKUP } from '../data/directory';
 import { NETWORK } from '../data/network';
 import { useProvided } from './internal/useProvided';
 
-type NetworkValue = { lookup: Lookup; diagram: Diagram; plan: (trip: Trip) => JourneyOption[] };
+type NetworkValue = {
+  lookup: Lookup;
+  diagram: Diagram;
+  plan: (trip: Trip) => JourneyOption[];
+  /** Loads what planning needs, which is otherwise left until the first plan. */
+  prepareToPlan: () => void;
+};
 
 const NetworkContext = createContext<NetworkValue | null>(null);
 
 function loadNetwork(): NetworkValue {
-  // Built at the first plan, to keep it out of start-up.
   let graph: Graph | undefined;
+  const loadGraph = (): Graph => (graph ??= buildGraph(NETWORK));
+  // A journey's screen asks again for the trip that the planner has just planned.
+  let last: (Trip & { options: JourneyOption[] }) | undefined;
   return {
     lookup: LOOKUP,
     diagram: DIAGRAM,
-    plan: (trip) => planTrip((graph ??= buildGraph(NETWORK)), trip),
+    prepareToPlan: loadGraph,
+    plan(trip) {
+      if (last?.fromStationId !== trip.fromStationId || last.toStationId !== trip.toStationId)
+        last = { ...trip, options: planTrip(loadGraph(), trip) };
+      return last.options;
+    },
   };
 }
 

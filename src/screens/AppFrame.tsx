@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,8 +8,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { IconButton } from '../components/IconButton';
 import { Notice } from '../components/Notice';
 import { useIsWide } from '../hooks/useIsWide';
-import { watchForeground } from '../lib/foreground';
-import { useServices, useStored } from '../providers/ServicesProvider';
+import { useUpkeep } from '../hooks/useUpkeep';
+import { useRecordStore, useStored } from '../providers/ServicesProvider';
 import { FONT_FILES } from '../theme/fonts';
 import { COLUMN } from '../theme/sizes';
 import { usePalette } from '../theme/usePalette';
@@ -31,8 +30,8 @@ export function AppFrame() {
   const isWide = useIsWide();
   // Labels draw in the system's font for the moment that this takes.
   useFonts(FONT_FILES);
-  const { store, guide } = useServices();
-  useEffect(() => watchForeground((isInFront) => isInFront && void guide.reconcile()), [guide]);
+  useUpkeep();
+  const store = useRecordStore();
   const isOverMap = ['/', '/station'].includes(usePathname()) && !isWide;
   const problem = useStored((state) => state.problem);
   return (

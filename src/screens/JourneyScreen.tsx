@@ -4,6 +4,7 @@ import { BandHeading } from '../components/BandHeading';
 import { BandPage } from '../components/BandPage';
 import { Button } from '../components/Button';
 import { DeadEnd } from '../components/DeadEnd';
+import { RoutePreview } from '../components/diagram/RoutePreview';
 import { StepTimeline } from '../components/journey/StepTimeline';
 import { useIsWide } from '../hooks/useIsWide';
 import { useLastTrip, useRecentTrip } from '../hooks/useRememberedTrip';
@@ -13,11 +14,10 @@ import { useNetwork } from '../providers/NetworkProvider';
 import { useServices } from '../providers/ServicesProvider';
 import { useStatus } from '../providers/StatusProvider';
 import { optionSummary, optionText } from '../wording/optionText';
-import { RoutePreview } from './RoutePreview';
 
 export function JourneyScreen() {
   const { t } = useTranslation();
-  const { lookup } = useNetwork();
+  const { lookup, diagram } = useNetwork();
   const { board } = useStatus();
   const { guide } = useServices();
   const { ends } = useTripLink();
@@ -49,7 +49,7 @@ export function JourneyScreen() {
       }
       footer={<Button label={t('journey.start')} onPress={start} />}
     >
-      {isWide ? null : <RoutePreview steps={option.steps} />}
+      {isWide ? null : <RoutePreview diagram={diagram} lookup={lookup} steps={option.steps} />}
       <StepTimeline steps={option.steps} lookup={lookup} board={board} />
     </BandPage>
   );

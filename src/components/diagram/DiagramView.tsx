@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -17,7 +16,7 @@ import {
 } from '../../core/diagram/viewport';
 import type { Lookup } from '../../core/network/lookup';
 import { TOUCH_TARGET } from '../../theme/sizes';
-import { usePalette } from '../../theme/usePalette';
+import { DiagramFrame } from './DiagramFrame';
 import { Drawing, type Scene } from './Drawing';
 import { Tracks, Zones } from './layers';
 import { Surface } from './Surface';
@@ -36,31 +35,19 @@ type Props = {
   diagram: Diagram;
   lookup: Lookup;
   scene: Scene;
-  /** Read once. Without one, the map opens on `focus`. */
-  initialViewport: Viewport | null;
+  /** Read once. */
+  initialViewport: Viewport;
   focus: Focus | null;
-  onSettle?: (viewport: Viewport) => void;
-  onStationPress?: (stationId: string) => void;
+  onSettle: (viewport: Viewport) => void;
+  onStationPress: (stationId: string) => void;
 };
 
+/** The map that can be dragged, pinched and tapped. */
 export function DiagramView(props: Props) {
-  const { t } = useTranslation();
-  const { map } = usePalette();
-  const [size, setSize] = useState<Size | null>(null);
   return (
-    <View
-      role="img"
-      accessible
-      aria-label={t(props.scene.route ? 'map.routeLabel' : 'map.label')}
-      style={[styles.frame, { backgroundColor: map.ground }]}
-      // A screen covered by another reports no size, and should keep its last.
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0 && layout.height > 0)
-          setSize({ width: layout.width, height: layout.height });
-      }}
-    >
-      {size ? <Canvas {...props} size={size} /> : null}
-    </View>
+    <DiagramFrame hasRoute={props.scene.route !== undefined}>
+      {(size) => <Canvas {...props} size={size} />}
+    </DiagramFrame>
   );
 }
 
@@ -77,15 +64,13 @@ function Canvas({
   const { bounds } = diagram;
   const framed = ({ box, insets }: Focus): Viewport =>
     clampViewport(framing(box, size, insets), bounds, size);
-  const camera = useCamera(() =>
-    initialViewport ? clampViewport(initialViewport, bounds, size) : framed(focus!),
-  );
+  const camera = useCamera(() => clampViewport(initialViewport, bounds, size));
   const { live, drawn, rested, glideTo, settle } = camera;
 
   const rest = useEffectEvent((viewport: Viewport) => {
     const back = wayBack(diagram, viewport, size);
     if (back) glideTo(back, GLIDE_MS);
-    else onSettle?.(viewport);
+    else onSettle(viewport);
   });
   useEffect(() => {
     if (rested) rest(rested);
@@ -110,7 +95,7 @@ function Canvas({
         toMapPoint(viewport, size, at),
         TOUCH_TARGET / 2 / viewport.zoom,
       );
-      if (stationId) onStationPress?.(stationId);
+      if (stationId) onStationPress(stationId);
     },
   });
   const wheelTarget = useRef<ViewInstance>(null);
@@ -129,7 +114,7 @@ function Canvas({
   const area = areaInView(drawn, size, OVERSCAN);
 
   return (
-    <View ref={wheelTarget} aria-hidden style={styles.frame}>
+    <View ref={wheelTarget} style={styles.frame}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.frame}>
           <Animated.View style={[styles.camera, cameraStyle]}>
@@ -164,7 +149,7 @@ function Canvas({
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', userSelect: 'none' },
+  frame: { flex: 1 },
   camera: {
     position: 'absolute',
     left: '50%',

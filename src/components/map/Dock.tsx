@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { floatingCard } from '../../theme/floatingCard';
 import { usePalette } from '../../theme/usePalette';
 import { Copy } from '../Copy';
 import { Icon, type IconName } from '../Icon';
@@ -9,14 +10,14 @@ export type Shortcut = { icon: IconName; label: string; onPress: () => void };
 
 /** The card at the foot of the map: its children, then a row of shortcuts. */
 export function Dock({ shortcuts, children }: { shortcuts: Shortcut[]; children: ReactNode }) {
-  const { card, accent, scrim } = usePalette();
+  const palette = usePalette();
   return (
-    <View style={[styles.dock, { backgroundColor: card, boxShadow: `0 2px 8px ${scrim}` }]}>
+    <View style={[styles.dock, floatingCard(palette)]}>
       {children}
       <View style={styles.shortcuts}>
         {shortcuts.map(({ icon, label, onPress }) => (
           <Tappable key={label} aria-label={label} onPress={onPress} style={styles.shortcut}>
-            <Icon name={icon} size={22} colour={accent} />
+            <Icon name={icon} size={22} colour={palette.accent} />
             <Copy size="caption" isCapped>
               {label}
             </Copy>
@@ -28,7 +29,7 @@ export function Dock({ shortcuts, children }: { shortcuts: Shortcut[]; children:
 }
 
 const styles = StyleSheet.create({
-  dock: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, borderRadius: 15, padding: 8 },
+  dock: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: 8 },
   shortcuts: { flexDirection: 'row', flexGrow: 1, flexBasis: 240 },
   shortcut: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

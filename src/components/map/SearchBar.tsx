@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { floatingCard } from '../../theme/floatingCard';
 import { usePalette } from '../../theme/usePalette';
 import { Copy } from '../Copy';
 import { Icon } from '../Icon';
@@ -7,14 +8,14 @@ import { Tappable } from '../Tappable';
 
 export function SearchBar({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const { card, accent, scrim } = usePalette();
+  const palette = usePalette();
   return (
     <Tappable
       aria-label={t('search.station')}
       onPress={onPress}
-      style={[styles.bar, { backgroundColor: card, boxShadow: `0 2px 8px ${scrim}` }]}
+      style={[styles.bar, floatingCard(palette)]}
     >
-      <Icon name="search-outline" colour={accent} />
+      <Icon name="search-outline" colour={palette.accent} />
       <Copy ink="secondary" isCapped>
         {t('search.station')}
       </Copy>
@@ -28,7 +29,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     minHeight: 48,
-    borderRadius: 15,
     paddingHorizontal: 14,
   },
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Lookup } from '../../core/network/lookup';
 import type { Station } from '../../core/network/types';
@@ -12,27 +11,22 @@ type Choosing = { lookup: Lookup; onSelect: (station: Station) => void };
 export function StationList({ stations, lookup, onSelect }: Choosing & { stations: Station[] }) {
   return (
     <RowGroup>
-      {stations.map((station) => (
-        <StationRow key={station.id} station={station} lookup={lookup} onSelect={onSelect} />
+      {/* Keyed by place, since rewording a row costs far less than building one. */}
+      {stations.map((station, index) => (
+        <StationRow key={index} station={station} lookup={lookup} onSelect={onSelect} />
       ))}
     </RowGroup>
   );
 }
 
 function StationRow({ station, lookup, onSelect }: Choosing & { station: Station }) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const lines = station.lineIds.map(lookup.line);
   const lineNames = lines.map((line) => line.name).join(', ');
   return (
-    <Row
-      aria-label={t('search.row', { station: station.name, lines: lineNames })}
-      label={station.name}
-      caption={lineNames}
-      onPress={() => onSelect(station)}
-    >
-      {lines.map((line) => (
-        <View key={line.id} style={[styles.dot, { backgroundColor: lineColour(line, palette) }]} />
+    <Row label={station.name} caption={lineNames} onPress={() => onSelect(station)}>
+      {lines.map((line, index) => (
+        <View key={index} style={[styles.dot, { backgroundColor: lineColour(line, palette) }]} />
       ))}
     </Row>
   );

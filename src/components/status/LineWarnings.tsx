@@ -23,7 +23,8 @@ export function LineWarnings({
     <Notice
       key={report.lineId}
       tone={CONDITION_TONES[report.condition]}
-      text={[warningText(report, board, lookup), ...(hasReasons ? report.reasons : [])].join('\n')}
+      title={warningText(report, board, lookup)}
+      text={hasReasons ? report.reasons.join('\n') : ''}
     />
   ));
 }

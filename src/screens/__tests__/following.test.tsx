@@ -62,6 +62,8 @@ async function start(display) {
 beforeEach(async () => {
   await resetPhone();
   resetNativeDisplays();
+  // Each test launches afresh, long after the bundle has loaded, which the task manager warns of.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
 describe.each([
