@@ -70,7 +70,9 @@ export function markerOf(spot: Spot, labelCentre: Point): Marker {
   ) {
     return { kind: 'ring', stationId: station.id, from, to: from, radius: ringRadius(spot) };
   }
-  const [x, y] = normalTo(headingFrom(spot, corridors[0]));
+  // On a bend, it stands square to the line's mean direction.
+  const [out, back = [0, 0]] = corridors.map((corridor) => normalTo(headingFrom(spot, corridor)));
+  const [x, y] = normalTo([back[1] - out[1], out[0] - back[0]]);
   const length =
     x * (labelCentre[0] - from[0]) + y * (labelCentre[1] - from[1]) < 0
       ? -TICK_LENGTH

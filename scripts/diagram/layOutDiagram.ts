@@ -6,12 +6,14 @@ import { inkOf, placeLabels } from './placeLabels';
 import { placeStations } from './placeStations';
 import { toSchematic } from './schematic';
 import { shapeZones } from './shapeZones';
+import { spreadHomes } from './spreadHomes';
 
 const MARGIN = 4 * CELL;
 
 /** Our own diagram, from the stations' real positions. Its markers are in the stations' order. */
 export function layOutDiagram(description: Description): Diagram {
   const schematic = toSchematic(description);
+  spreadHomes(schematic);
   placeStations(schematic);
   const { spots } = schematic;
   const { tracks, walks } = drawTracks(schematic);

@@ -25,6 +25,11 @@ const SIDES: Point[] = [
   [-1, 1],
 ];
 
+/** Every side, then the corners slid outwards, into the wedge between a level and a slanting line. */
+const PLACES = [0, 12, 22].flatMap((slide) =>
+  SIDES.filter(([dx, dy]) => slide === 0 || (dx && dy)).map((side) => ({ side, slide })),
+);
+
 export const squareAround = ([x, y]: Point, reach: number): Box => ({
   left: x - reach,
   top: y - reach,
@@ -54,16 +59,16 @@ function wrappings(name: string): string[][] {
   return [[words.join(' ')], ...twoRows.sort((a, b) => widthOf(a) - widthOf(b)).slice(0, 1)];
 }
 
-function candidates(spot: Spot): Label[] {
+function candidates(spot: Spot): { label: Label; cost: number }[] {
   const [centreX, centreY] = positionOf(spot);
   return wrappings(spot.station.name).flatMap((rows) => {
     const [width, height] = [widthOf(rows), rows.length * LABEL_ROW_HEIGHT];
-    return SIDES.map(([dx, dy]): Label => {
+    return PLACES.map(({ side: [dx, dy], slide }, order) => {
       const gap = ringRadius(spot) + (dx && dy ? 0.5 : 3);
-      const x = tidy(centreX + dx * gap);
+      const x = tidy(centreX + dx * (gap + slide));
       const left = tidy(x + ((dx - 1) * width) / 2);
-      const top = tidy(centreY + dy * gap + ((dy - 1) * height) / 2);
-      return {
+      const top = tidy(centreY + dy * (slide ? 4 : gap) + ((dy - 1) * height) / 2);
+      const label: Label = {
         stationId: spot.station.id,
         rows,
         x,
@@ -71,8 +76,16 @@ function candidates(spot: Spot): Label[] {
         anchor: (['end', 'middle', 'start'] as const)[dx + 1],
         box: { left, top, right: tidy(left + width), bottom: tidy(top + height) },
       };
+      // Square to its marker reads best, and far from it could be another station's.
+      return { label, cost: order * 0.05 + rows.length * 0.4 + (dx && dy ? 0.6 : 0) + slide * 0.5 };
     });
   });
+}
+
+/** Two names almost end to end read as one. */
+function clash(a: Box, b: Box): number {
+  if (overlaps(a, b)) return 100;
+  return overlaps(a, { ...b, left: b.left - 8, right: b.right + 8 }) ? 4 : 0;
 }
 
 /** Gives each station the label that clashes least: with markers and labels first, then lines. */
@@ -81,12 +94,17 @@ export function placeLabels(spots: Spot[], ink: Box[]): Label[] {
   const stations = spots.map((spot) => {
     const near = squareAround(positionOf(spot), 240);
     const nearInk = ink.filter((box) => overlaps(box, near));
-    const choices = candidates(spot).map((label, order) => {
+    // A name beside another station's marker could be taken for its own.
+    const otherStations = spots.flatMap((other) =>
+      other === spot ? [] : squareAround(positionOf(other), ringRadius(other) + 9),
+    );
+    const choices = candidates(spot).map(({ label, cost }) => {
       const hits = (boxes: Box[]): number => boxes.filter((box) => overlaps(box, label.box)).length;
       const onLines = hits(nearInk);
+      const misleads = hits(otherStations);
       return {
         label,
-        cost: order * 0.05 + hits(markers) * 1000 + (onLines > 0 ? 20 + onLines : 0),
+        cost: cost + hits(markers) * 1000 + misleads * 6 + (onLines > 0 ? 20 + onLines : 0),
       };
     });
     return {
@@ -102,9 +120,11 @@ export function placeLabels(spots: Spot[], ink: Box[]): Label[] {
       const costs = station.choices.map(
         ({ label, cost }) =>
           cost +
-          random() * round * 3 +
-          100 *
-            station.rivals.filter((i) => overlaps(stations[i].chosen.label.box, label.box)).length,
+          random() * round ** 2 * 0.04 +
+          station.rivals.reduce(
+            (sum, i) => sum + clash(stations[i].chosen.label.box, label.box),
+            0,
+          ),
       );
       station.chosen = station.choices[costs.indexOf(Math.min(...costs))];
     }

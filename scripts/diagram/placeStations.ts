@@ -7,22 +7,28 @@ import {
   type Spot,
 } from './schematic';
 
-const MOVES = 1_500_000;
+const MOVES = 4_000_000;
 /** The occupancy grid has half cells, so that diagonals are seen to cross. */
 const SIDE = 600;
 const COST = {
   onStation: 400,
-  sharedTrack: 40,
+  sharedTrack: 80,
   crossing: 5,
   bend: 3.5,
   crowding: 1.2,
-  stray: 0.02,
+  stray: 0.06,
+  skew: 9,
+  stretch: 0.22,
+  trackBeside: 1.5,
 };
 /** By the eighths of a circle that a line turns at a station. */
 const TURN_COST = [0, 2.5, 9, 25, 60];
 
 const at = (x: number, y: number): number =>
   Math.round((2 * y + SIDE / 2) * SIDE + 2 * x + SIDE / 2);
+
+/** The half cells to either side of a station, where its label would go. */
+const BESIDE = [-4, -2, 2, 4];
 
 const EIGHTHS = [5, 6, 7, 4, 0, 0, 3, 2, 1];
 
@@ -47,6 +53,12 @@ function turnCost(spot: Spot, onward: Corridor[][]): number {
     for (const other of onward[i])
       least = Math.min(least, TURN_COST[Math.abs(4 - Math.abs(eighth - eighthFrom(spot, other)))]);
     cost += least / 2;
+    // Stratford has nine arms. The two that must leave together had better be of one line.
+    for (let j = 0; j < i && onward.length > 8; j++) {
+      const other = spot.corridors[j];
+      if (eighthFrom(spot, other) === eighth && !onward[i].includes(other))
+        cost += COST.sharedTrack;
+    }
   }
   return cost;
 }
@@ -57,6 +69,18 @@ const onwardArms = ({ corridors }: Spot): Corridor[][] =>
       (other) => other !== arm && other.lines.some((line) => arm.lines.includes(line)),
     ),
   );
+
+/** For pointing another way than the real track, and for being longer or shorter than its share. */
+function shapeCost({ a, b }: Corridor): number {
+  const [x, y] = [b.cell[0] - a.cell[0], b.cell[1] - a.cell[1]];
+  const [homeX, homeY] = [b.home[0] - a.home[0], b.home[1] - a.home[1]];
+  const length = Math.sqrt(x * x + y * y) || 1;
+  const homeLength = Math.sqrt(homeX * homeX + homeY * homeY);
+  const cosine = (x * homeX + y * homeY) / (length * homeLength);
+  return (
+    COST.skew * (1 - cosine) + (COST.stretch * 9 * (length - homeLength) ** 2) / (homeLength + 1)
+  );
+}
 
 function flip(corridors: Corridor[]): void {
   for (const corridor of corridors) corridor.isDiagonalFirst = !corridor.isDiagonalFirst;
@@ -85,14 +109,33 @@ export function placeStations({ spots, corridors }: Schematic): void {
           (dy === 0 && Math.abs(dx) === 1 ? 12 : 1) *
           stationsAt[at(x + dx, y + dy)];
     }
+    for (let axis = 1; axis < 4; axis++)
+      for (const side of BESIDE) cost += COST.trackBeside * tracksAt[(here + side) * 4 + axis];
     if (change > 0) stationsAt[here]++;
+    return cost;
+  }
+
+  function markTrack(place: number, axis: number, change: number): number {
+    if (change < 0) tracksAt[place * 4 + axis]--;
+    let cost = COST.onStation * stationsAt[place];
+    for (let other = 0; other < 4; other++)
+      cost += (other === axis ? COST.sharedTrack : COST.crossing) * tracksAt[place * 4 + other];
+    if (axis > 0) for (const side of BESIDE) cost += COST.trackBeside * stationsAt[place + side];
+    if (change > 0) tracksAt[place * 4 + axis]++;
+    return cost;
+  }
+
+  /** A line that crosses another at its bend seems to join it, so a bend takes every axis. */
+  function markBend(place: number, change: number): number {
+    let cost = -6 * COST.crossing;
+    for (let axis = 0; axis < 4; axis++) cost += markTrack(place, axis, change);
     return cost;
   }
 
   function markCorridor(corridor: Corridor, change: number): number {
     const corners = cornersOf(corridor);
     const end = at(corridor.b.cell[0], corridor.b.cell[1]);
-    let cost = (corners.length - 2) * COST.bend;
+    let cost = (corners.length - 2) * COST.bend + shapeCost(corridor);
     let halves = 0;
     for (let i = 1; i < corners.length; i++) {
       const step = stepTowards(corners[i - 1], corners[i]);
@@ -105,14 +148,11 @@ export function placeStations({ spots, corridors }: Schematic): void {
       ) {
         place += step[1] * SIDE + step[0];
         if (place === end) continue;
-        if (change < 0) tracksAt[place * 4 + axis]--;
-        cost += COST.onStation * stationsAt[place];
-        for (let other = 0; other < 4; other++)
-          cost += (other === axis ? COST.sharedTrack : COST.crossing) * tracksAt[place * 4 + other];
-        if (change > 0) tracksAt[place * 4 + axis]++;
+        if (place !== last) cost += markTrack(place, axis, change);
+        else cost += markBend(place, change);
       }
     }
-    return cost + (corridor.lines.length > 0 ? 0.25 : 0.8) * halves;
+    return cost + (corridor.lines.length > 0 ? 0 : 0.6) * halves;
   }
 
   function mark(spot: Spot, change: number): number {
@@ -139,7 +179,7 @@ export function placeStations({ spots, corridors }: Schematic): void {
     const before = mark(spot, -1);
     spot.cell = [cell[0] + pick(nudges), cell[1] + pick(nudges)];
     flip(flipped);
-    const temperature = 0.3 + 3.7 * (1 - move / MOVES) ** 1.5;
+    const temperature = 0.3 + 6 * (1 - move / MOVES) ** 2;
     if (random() < Math.exp((before - mark(spot, 1)) / temperature)) continue;
     mark(spot, -1);
     spot.cell = cell;

@@ -9,12 +9,14 @@ export type Corridor = { a: Spot; b: Spot; lines: string[]; isDiagonalFirst: boo
 
 export type Schematic = { spots: Spot[]; corridors: Corridor[] };
 
+/** Any seed gives a sound layout. This one had the fewest crossings of twelve. */
+const SEED = 9009;
 const CENTRE = { lat: 51.513, lon: -0.115 };
 
 function homeOf({ lat, lon }: StationRow): Point {
   const [east, south] = [(lon - CENTRE.lon) * 69.3, (CENTRE.lat - lat) * 111.2];
   const km = Math.sqrt(east * east + south * south);
-  const cellsPerKm = (17 * Math.log(1 + km / 2.2)) / km;
+  const cellsPerKm = (18 * Math.log(1 + km / 2.2)) / km;
   return [east * cellsPerKm * 1.15, south * cellsPerKm * 0.85];
 }
 
@@ -74,6 +76,6 @@ export function headingFrom(spot: Spot, corridor: Corridor): Point {
 
 /** Numbers from 0 to 1, the same on every run. */
 export function seededRandom(): () => number {
-  let state = 20270;
+  let state = SEED;
   return () => (state = (state * 48271) % 2147483647) / 2147483647;
 }

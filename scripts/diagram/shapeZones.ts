@@ -1,79 +1,79 @@
 import { contours } from 'd3-contour';
+import simplify from 'simplify-js';
 import { overlaps } from '../../src/core/diagram/geometry';
 import type { Box, Diagram, Point } from '../../src/core/diagram/types';
 import { CELL, positionOf } from './drawTracks';
 import { squareAround } from './placeLabels';
 import type { Spot } from './schematic';
+import { zoneField } from './zoneField';
 
 const STEP = CELL / 2;
-const OUTSIDE = 10;
-/** Shading stops this far from the nearest station. */
-const REACH = 6 * CELL;
+const OUTERMOST_FIRST = [9, 8, 7, 6, 5, 4, 3, 2, 1];
+/** A zone is numbered only this near to one of its stations, since elsewhere it is a guess. */
+const NUMBER_REACH = 4 * CELL;
+const NUMBER_SPACING = 480;
 
-/** Shades each point as the zone of the stations nearest to it. `taken` is what numbers must avoid. */
+/** Shades the zones and numbers them. `taken` is what the numbers must avoid. */
 export function shapeZones(
   spots: Spot[],
   bounds: Box,
   taken: Box[],
 ): Pick<Diagram, 'zones' | 'zoneLabels'> {
-  const sources = spots.map((spot) => {
-    const { zones } = spot.station;
-    return {
-      at: positionOf(spot),
-      zone: zones.length > 0 ? (zones[0] + zones[zones.length - 1]) / 2 : OUTSIDE,
-    };
-  });
   const columns = (bounds.right - bounds.left) / STEP + 1;
   const rows = (bounds.bottom - bounds.top) / STEP + 1;
   const pointAt = (column: number, row: number): Point => [
-    Math.round(bounds.left + column * STEP),
-    Math.round(bounds.top + row * STEP),
+    bounds.left + column * STEP,
+    bounds.top + row * STEP,
   ];
   const points = Array.from({ length: columns * rows }, (_, i) =>
     pointAt(i % columns, Math.floor(i / columns)),
   );
-  const field = points.map(([x, y]) => {
-    let [sum, total, nearest] = [0, 0, Infinity];
-    for (const { at, zone } of sources) {
-      const squared = (at[0] - x) ** 2 + (at[1] - y) ** 2 + 1;
-      const weight = 1 / (squared * squared * squared);
-      sum += zone * weight;
-      total += weight;
-      nearest = Math.min(nearest, squared);
-    }
-    return nearest > REACH * REACH * 4 ? OUTSIDE : sum / total;
-  });
+  const zoneAt = zoneField(spots);
+  const field = points.map(([x, y]) => zoneAt([x / CELL, y / CELL]));
 
-  const shapes = contours().size([columns, rows]);
-  const outermostFirst = [9, 8, 7, 6, 5, 4, 3, 2, 1];
+  function outline(ring: number[][]): Point[] {
+    const corners = ring.map(([column, row]) => pointAt(column - 0.5, row - 0.5));
+    return simplify(
+      corners.map(([x, y]) => ({ x, y })),
+      0.7,
+      true,
+    ).map(({ x, y }) => [Math.round(x), Math.round(y)]);
+  }
+
+  function shapesOf(zone: number): Diagram['zones'] {
+    const inside = contours()
+      .size([columns, rows])
+      .contour(
+        field.map((value) => -value),
+        -zone - 0.5,
+      );
+    return inside.coordinates.map((rings) => {
+      const [outer, ...holes] = rings.map(outline);
+      // A hole joins the outline by a seam of no width.
+      return { zone, polygon: [outer, ...holes.map((hole) => [...hole, outer[0]])].flat() };
+    });
+  }
+
+  function numbersOf(zone: number): Diagram['zoneLabels'] {
+    const reaches = spots
+      .filter(({ station }) => station.zones.includes(zone))
+      .map((spot) => squareAround(positionOf(spot), NUMBER_REACH));
+    const byFit = points
+      .map((point, i) => ({ point, misfit: Math.abs(Math.max(field[i], 1) - zone) }))
+      .filter(({ misfit }) => misfit < 0.15)
+      .sort((a, b) => a.misfit - b.misfit);
+    const chosen: Box[] = [];
+    return byFit.flatMap(({ point }) => {
+      const room = squareAround(point, 18);
+      const meets = (boxes: Box[]): boolean => boxes.some((box) => overlaps(box, room));
+      if (meets(chosen) || !meets(reaches) || meets(taken)) return [];
+      chosen.push(squareAround(point, NUMBER_SPACING));
+      return { zone, x: point[0], y: point[1] + 10 };
+    });
+  }
+
   return {
-    zones: outermostFirst.flatMap((zone) =>
-      shapes
-        .contour(
-          field.map((value) => -value),
-          -zone - 0.5,
-        )
-        .coordinates.map((rings) => {
-          const [outer, ...holes] = rings.map((ring) =>
-            ring.map(([column, row]) => pointAt(column - 0.5, row - 0.5)),
-          );
-          // A hole joins the outline by a seam of no width.
-          return { zone, polygon: [outer, ...holes.map((hole) => [...hole, outer[0]])].flat() };
-        }),
-    ),
-    zoneLabels: outermostFirst.flatMap((zone) => {
-      const chosen: Point[] = [];
-      const byFit = points
-        .map((point, i) => ({ point, misfit: Math.abs(field[i] - zone) }))
-        .filter(({ misfit }) => misfit < 0.05)
-        .sort((a, b) => a.misfit - b.misfit);
-      for (const { point } of byFit) {
-        if (chosen.some((other) => overlaps(squareAround(other, 300), squareAround(point, 300))))
-          continue;
-        const room = squareAround(point, 18);
-        if (!taken.some((box) => overlaps(box, room))) chosen.push(point);
-      }
-      return chosen.map(([x, y]) => ({ zone, x, y: y + 10 }));
-    }),
+    zones: OUTERMOST_FIRST.flatMap(shapesOf),
+    zoneLabels: OUTERMOST_FIRST.flatMap(numbersOf),
   };
 }

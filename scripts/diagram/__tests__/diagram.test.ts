@@ -73,5 +73,5 @@ it('keeps labels off the lines, but for a reported few', () => {
   console.log(
     `Labels that touch a line: ${touching.map(({ stationId }) => nameOf(stationId)).join(', ')}`,
   );
-  expect(touching.length).toBeLessThan(21);
+  expect(touching.length).toBeLessThan(9);
 });

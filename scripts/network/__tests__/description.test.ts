@@ -24,7 +24,7 @@ it('matches the bundled JSON; if not, run `npm run build:data`', () => {
       true,
     );
   }
-});
+}, 400_000);
 
 it('takes a correction from one line', () => {
   const { folder } = edited(

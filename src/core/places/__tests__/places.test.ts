@@ -10,12 +10,17 @@ const place = (kind, name) => ({ kind, stationId: idOf(name), updatedAt: '' });
 
 describe('a one-tap trip home to Brixton', () => {
   const home = LOOKUP.station(idOf('Brixton'));
-  function start(from, to, savedPlaces = [place('home', 'Brixton'), place('work', 'Bank')]) {
+  function start(
+    from,
+    to,
+    savedPlaces = [place('home', 'Brixton'), place('work', 'Bank')],
+    middle = home,
+  ) {
     const history = { lastFromStationId: from, lastToStationId: to, savedPlaces };
     const { origin, isGuess } = shortcutOrigin(
       home,
       history,
-      { x: home.mapX, y: home.mapY },
+      { x: middle.mapX + 3, y: middle.mapY },
       LOOKUP,
     );
     return [origin.name, isGuess];
@@ -35,9 +40,9 @@ describe('a one-tap trip home to Brixton', () => {
   });
 
   it("guesses the nearest other station to the map's centre as a last resort", () => {
-    const [name, isGuess] = start(null, null, [place('home', 'Brixton'), place('work', 'Brixton')]);
-    expect(name).toMatch(/^(Stockwell|Clapham)/);
-    expect(isGuess).toBe(true);
+    const places = [place('home', 'Brixton'), place('work', 'Brixton')];
+    expect(start(null, null, places, LOOKUP.station(idOf('Angel')))).toEqual(['Angel', true]);
+    expect(start(null, null, places, home)).toEqual([expect.not.stringMatching('Brixton'), true]);
   });
 });
 
