@@ -24,7 +24,7 @@ export function BandHeading({
         <IconButton icon="arrow-back" label={t('common.back')} colour={onBand} onPress={onBack} />
       ) : null}
       <View style={styles.words}>
-        <Copy role="heading" size="minutes" ink="onBand">
+        <Copy role="heading" size="minutes" isCapped ink="onBand">
           {title}
         </Copy>
         {subtitle ? (

@@ -12,7 +12,7 @@ export function Copy({
 }: TextProps & {
   size?: keyof typeof TYPE;
   ink?: 'text' | 'secondary' | 'accent' | 'onBand' | 'onAccent';
-  /** For a control that cannot scroll: it follows the phone's text size only so far. */
+  /** For text that would crowd out the rest: it follows the phone's text size only so far. */
   isCapped?: boolean;
 }) {
   const palette = usePalette();

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 import { openingViewport } from '../core/diagram/openingViewport';
 import type { Station } from '../core/network/types';
 import { savedStation, withoutPlace, withPlace, type PlaceKind } from '../core/places/savedPlaces';
@@ -11,8 +11,8 @@ export function useSavedPlaces(): {
   stationOf: (kind: PlaceKind) => Station | null;
   save: (kind: PlaceKind, station: Station) => void;
   clear: (kind: PlaceKind) => void;
-  /** Opens the planner with both ends filled. */
-  planTo: (station: Station) => void;
+  /** The planner, with both ends filled. */
+  linkTo: (station: Station) => Href;
 } {
   const { lookup } = useNetwork();
   const store = useRecordStore();
@@ -24,12 +24,12 @@ export function useSavedPlaces(): {
       void store.update('savedPlaces', (saved) => withPlace(saved, place));
     },
     clear: (kind) => void store.update('savedPlaces', (saved) => withoutPlace(saved, kind)),
-    planTo(to) {
+    linkTo(to) {
       const { records } = store.getState();
       const { centre } = openingViewport(records.viewport, lookup);
       const { origin, isGuess } = shortcutOrigin(to, records, centre, lookup);
       const params = { ...toParams({ from: origin, to }), ...(isGuess && { guess: origin.id }) };
-      router.navigate({ pathname: '/planner', params });
+      return { pathname: '/planner', params };
     },
   };
 }

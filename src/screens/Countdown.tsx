@@ -15,7 +15,7 @@ export function Countdown({ journey }: { journey: ActiveJourney }) {
   const station = lookup.station(step.toStationId).name;
   return (
     <View role="timer" accessible style={styles.row}>
-      <Copy size="pageTitle" ink="onBand" style={styles.digits}>
+      <Copy size="countdown" ink="onBand" style={styles.digits}>
         {countdownText(seconds)}
       </Copy>
       <Copy ink="onBand" style={styles.words}>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,28 +29,35 @@ export function MapControls({
   const { t } = useTranslation();
   const { lookup } = useNetwork();
   const { board } = useStatus();
-  const { stationOf, planTo } = useSavedPlaces();
+  const { stationOf, linkTo } = useSavedPlaces();
   const { journey, destination } = useActiveJourney();
   const isWide = useIsWide();
+  const pathname = usePathname();
   const [unsetPlace, setUnsetPlace] = useState<PlaceKind | null>(null);
+
+  function open(link: Href): void {
+    // iOS would present a screen that is pushed over a station's card as a second sheet.
+    if (pathname === '/station') router.replace(link);
+    else router.navigate(link);
+  }
 
   function goTo(kind: PlaceKind): void {
     const station = stationOf(kind);
-    if (station) planTo(station);
+    if (station) open(linkTo(station));
     else setUnsetPlace(kind);
   }
 
   const shortcuts: Shortcut[] = [
     { icon: 'home-outline', label: t('place.home'), onPress: () => goTo('home') },
     { icon: 'briefcase-outline', label: t('place.work'), onPress: () => goTo('work') },
-    { icon: 'time-outline', label: t('recents.title'), onPress: () => router.navigate('/recents') },
+    { icon: 'time-outline', label: t('recents.title'), onPress: () => open('/recents') },
     {
       icon: 'settings-outline',
       label: t('settings.title'),
-      onPress: () => router.navigate('/settings'),
+      onPress: () => open('/settings'),
     },
   ];
-  const isUnderWay = journey?.state === 'running';
+  const canResume = pathname !== '/active' && journey?.state === 'running';
   const sides = { left: safeArea.left + MARGIN, right: safeArea.right + MARGIN };
 
   return (
@@ -60,11 +67,11 @@ export function MapControls({
         onLayout={({ nativeEvent }) => onCover('top', nativeEvent.layout.height)}
       >
         <View style={[COLUMN, styles.stack]}>
-          <SearchBar onPress={() => router.navigate('/search')} />
+          <SearchBar onPress={() => open('/search')} />
           <StatusChip
             board={board}
             lineCount={lookup.lines.length}
-            onPress={() => router.navigate('/status')}
+            onPress={() => open('/status')}
           />
         </View>
       </View>
@@ -74,19 +81,19 @@ export function MapControls({
       >
         <View style={COLUMN}>
           <Dock shortcuts={shortcuts}>
-            {isUnderWay ? (
+            {canResume ? (
               <Button
                 label={t('active.resume', { station: destination?.name })}
                 style={styles.action}
-                onPress={() => router.navigate('/active')}
+                onPress={() => open('/active')}
               />
             ) : null}
             {isWide ? null : (
               <Button
                 label={t('common.planTrip')}
-                isSecondary={isUnderWay}
+                isSecondary={canResume}
                 style={styles.action}
-                onPress={() => router.navigate('/planner')}
+                onPress={() => open('/planner')}
               />
             )}
           </Dock>
@@ -97,7 +104,7 @@ export function MapControls({
           title={t('place.promptTitle', { place: t(`place.${unsetPlace}`) })}
           text={t('place.promptText')}
           confirmLabel={t('planner.choose')}
-          onConfirm={() => router.push({ pathname: '/search', params: { end: unsetPlace } })}
+          onConfirm={() => open({ pathname: '/search', params: { end: unsetPlace } })}
           onClose={() => setUnsetPlace(null)}
         />
       ) : null}

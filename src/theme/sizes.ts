@@ -6,7 +6,7 @@ export const TOUCH_TARGET = 44;
 export const COLUMN: ViewStyle = { width: '100%', maxWidth: 640, alignSelf: 'center' };
 
 export const TYPE = {
-  pageTitle: { fontSize: 28, fontWeight: '800' },
+  countdown: { fontSize: 28, fontWeight: '800' },
   minutes: { fontSize: 21, fontWeight: '700' },
   field: { fontSize: 20 },
   stop: { fontSize: 18, fontWeight: '700' },

@@ -11,7 +11,12 @@ export function timeAndDay(at: Date): string {
 
 /** "8 September 2026", from "2026-09-08". */
 export function longDate(isoDate: string): string {
-  return new Date(isoDate).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+  return new Date(isoDate).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
 }
 
 /** "4:05", and "Arriving" at zero. */

@@ -1,8 +1,11 @@
 import FlatQueue from 'flatqueue';
-import type { Graph, Node, StationNode } from './graph';
+import { MINUTE, type Graph, type Node, type StationNode } from './graph';
 import { leastCostBetween } from './landmarks';
 
-export const UNREACHED = 2 ** 29;
+/** Dearer than any trip, so that one change fewer always wins. */
+export const AVOID_CHANGES = 1000 * MINUTE;
+
+const UNREACHED = 2 ** 29;
 
 /**
  * Dijkstra's search, backwards from the destination: the least cost still to go from every

@@ -13,7 +13,7 @@ const DETOUR_STATIONS = 3;
 /** Where a route goes, whichever trains it takes. */
 type Course = {
   stations: StationNode[];
-  /** Sums the stations, to tell courses apart cheaply. */
+  /** Sums a high power of each station's number, to tell courses apart cheaply. */
   checksum: number;
   lines: number;
   /** Each set of lines that share some of its track. */
@@ -74,7 +74,7 @@ function extend(course: Course, { ride, start, end }: Leg): Course {
   }
   return {
     stations: course.stations.concat(added),
-    checksum: added.reduce((sum, { index }) => sum + index * index + 1, course.checksum),
+    checksum: added.reduce((sum, { index }) => sum + (index + 1) ** 5, course.checksum),
     lines: course.lines | (ride?.board.run.lineBit ?? 0),
     tracks,
   };

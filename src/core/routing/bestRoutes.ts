@@ -1,10 +1,7 @@
-import { CostsToGo } from './CostsToGo';
+import { AVOID_CHANGES, CostsToGo } from './CostsToGo';
 import { directRides } from './directRides';
 import { MINUTE, type Graph } from './graph';
 import { routesInOrder, type Judge, type Leg } from './routesInOrder';
-
-/** Dearer than any trip, so that one change fewer always wins. */
-const AVOID_CHANGES = 1000 * MINUTE;
 
 export const shownMinutes = (cost: number): number => Math.round(cost / MINUTE);
 

@@ -3,7 +3,7 @@ import { measureLandmarks } from './landmarks';
 
 /** Costs are whole hundredths of a minute, so that sums are exact and ties are real. */
 export const MINUTE = 100;
-export const CHANGE_PENALTY_MINUTES = 3;
+const CHANGE_PENALTY_MINUTES = 3;
 
 /**
  * A (station, line) pair in one direction: a platform. A station is a node too, with no platform,

@@ -1,6 +1,11 @@
 import FlatQueue from 'flatqueue';
-import type { CostsToGo } from './CostsToGo';
+import { AVOID_CHANGES, type CostsToGo } from './CostsToGo';
 import type { Call, Link, Node } from './graph';
+
+// Tie-breaks stay below one unit of cost, and the one for few trains outweighs the other.
+const FEW_TRAINS_PER_HOUR = 8;
+const FEW_TRAINS_TIE_BREAK = 0.05;
+const EARLY_CHANGE_SCALE = 1e7;
 
 export type Ride = { board: Call; alight: Call };
 
@@ -87,5 +92,8 @@ export function* routesInOrder(costs: CostsToGo, slack: number, judge: Judge): G
 function platformTieBreak(node: Node, costToGo: number): number {
   let trainsPerHour = 1;
   for (const call of node.departures) trainsPerHour += call.run.trainsPerHour;
-  return (trainsPerHour < 8 ? 0.05 : 0) + (costToGo % 100_000) / 1e7;
+  const timeToGo = costToGo % AVOID_CHANGES;
+  return (
+    (trainsPerHour < FEW_TRAINS_PER_HOUR ? FEW_TRAINS_TIE_BREAK : 0) + timeToGo / EARLY_CHANGE_SCALE
+  );
 }

@@ -2,8 +2,7 @@ import axios from 'axios';
 import * as z from 'zod/mini';
 import type { LineStatus, StatusSource } from '../../core/status/types';
 
-export const STATUS_URL =
-  'https://api.tfl.gov.uk/Line/Mode/tube,dlr,overground,elizabeth-line/Status';
+const STATUS_URL = 'https://api.tfl.gov.uk/Line/Mode/tube,dlr,overground,elizabeth-line/Status';
 const TIMEOUT_MS = 10_000;
 const MAX_REPLY_SIZE = 2_000_000;
 
