@@ -1,3 +1,4 @@
+import { grown } from '../../src/core/diagram/geometry';
 import type { Diagram } from '../../src/core/diagram/types';
 import { boxAround } from '../../src/core/diagram/viewport';
 import type { Description } from '../network/readDescription';
@@ -19,13 +20,7 @@ export function layOutDiagram(description: Description): Diagram {
   const { tracks, walks } = drawTracks(schematic);
   const ink = inkOf([...tracks, ...walks]);
   const labels = placeLabels(spots, ink);
-  const { left, top, right, bottom } = boxAround(spots.map(positionOf));
-  const bounds = {
-    left: left - MARGIN,
-    top: top - MARGIN,
-    right: right + MARGIN,
-    bottom: bottom + MARGIN,
-  };
+  const bounds = grown(boxAround(spots.map(positionOf)), MARGIN);
   return {
     bounds,
     tracks,

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { create, type Font } from 'fontkit';
-import { overlaps } from '../../src/core/diagram/geometry';
+import { overlaps, squareAround } from '../../src/core/diagram/geometry';
 import { LABEL_ROW_HEIGHT, LABEL_SIZE } from '../../src/core/diagram/metrics';
 import type { Box, Label, Point, WalkPath } from '../../src/core/diagram/types';
 import { positionOf, ringRadius, tidy } from './drawTracks';
@@ -25,17 +25,14 @@ const SIDES: Point[] = [
   [-1, 1],
 ];
 
-/** Every side, then the corners slid outwards, into the wedge between a level and a slanting line. */
-const PLACES = [0, 12, 22].flatMap((slide) =>
-  SIDES.filter(([dx, dy]) => slide === 0 || (dx && dy)).map((side) => ({ side, slide })),
-);
+const CORNERS = SIDES.filter(([dx, dy]) => dx && dy);
 
-export const squareAround = ([x, y]: Point, reach: number): Box => ({
-  left: x - reach,
-  top: y - reach,
-  right: x + reach,
-  bottom: y + reach,
-});
+/** Every side, then some slid inwards, or outwards into the wedge between two lines. */
+const PLACES = [
+  { sides: SIDES, slide: 0 },
+  { sides: SIDES.filter(([, dy]) => dy === 0), slide: 7 },
+  ...[-14, 12, 22].map((slide) => ({ sides: CORNERS, slide })),
+].flatMap(({ sides, slide }) => sides.map((side) => ({ side, slide })));
 
 /** Small squares all along the paths, for finding what touches a line. */
 export function inkOf(paths: WalkPath[]): Box[] {
@@ -52,11 +49,12 @@ export function inkOf(paths: WalkPath[]): Box[] {
 
 /** The name on one row, and on two at the most even break. */
 function wrappings(name: string): string[][] {
-  const words = name.replace(/ \((?!Olympia).*\)/, '').split(' ');
-  const twoRows = words
-    .slice(1)
-    .map((_, i) => [words.slice(0, i + 1).join(' '), words.slice(i + 1).join(' ')]);
-  return [[words.join(' ')], ...twoRows.sort((a, b) => widthOf(a) - widthOf(b)).slice(0, 1)];
+  const whole = name.replace(/ \((?!Olympia).*\)/, '');
+  const twoRows = [...whole.matchAll(/[ -]/g)].map(({ index }) => [
+    whole.slice(0, index + 1).trimEnd(),
+    whole.slice(index + 1),
+  ]);
+  return [[whole], ...twoRows.sort((a, b) => widthOf(a) - widthOf(b)).slice(0, 1)];
 }
 
 function candidates(spot: Spot): { label: Label; cost: number }[] {
@@ -64,10 +62,10 @@ function candidates(spot: Spot): { label: Label; cost: number }[] {
   return wrappings(spot.station.name).flatMap((rows) => {
     const [width, height] = [widthOf(rows), rows.length * LABEL_ROW_HEIGHT];
     return PLACES.map(({ side: [dx, dy], slide }, order) => {
-      const gap = ringRadius(spot) + (dx && dy ? 0.5 : 3);
+      const gap = ringRadius(spot) + (dx && dy && slide >= 0 ? 0.5 : 3);
       const x = tidy(centreX + dx * (gap + slide));
       const left = tidy(x + ((dx - 1) * width) / 2);
-      const top = tidy(centreY + dy * (slide ? 4 : gap) + ((dy - 1) * height) / 2);
+      const top = tidy(centreY + dy * (slide > 0 ? 4 : gap) + ((dy - 1) * height) / 2);
       const label: Label = {
         stationId: spot.station.id,
         rows,
@@ -77,7 +75,8 @@ function candidates(spot: Spot): { label: Label; cost: number }[] {
         box: { left, top, right: tidy(left + width), bottom: tidy(top + height) },
       };
       // Square to its marker reads best, and far from it could be another station's.
-      return { label, cost: order * 0.05 + rows.length * 0.4 + (dx && dy ? 0.6 : 0) + slide * 0.5 };
+      const offCentre = (dx && dy ? 0.6 : 0) + Math.abs(slide) * 0.5;
+      return { label, cost: order * 0.05 + rows.length * 0.4 + offCentre };
     });
   });
 }
@@ -103,7 +102,7 @@ export function placeLabels(spots: Spot[], ink: Box[]): Label[] {
       const onLines = hits(nearInk);
       const misleads = hits(otherStations);
       return {
-        label,
+        label: onLines > 0 ? { ...label, isOnLine: true } : label,
         cost: cost + hits(markers) * 1000 + misleads * 6 + (onLines > 0 ? 20 + onLines : 0),
       };
     });

@@ -1,9 +1,8 @@
 import { contours } from 'd3-contour';
 import simplify from 'simplify-js';
-import { overlaps } from '../../src/core/diagram/geometry';
+import { grown, overlaps, squareAround } from '../../src/core/diagram/geometry';
 import type { Box, Diagram, Point } from '../../src/core/diagram/types';
 import { CELL, positionOf } from './drawTracks';
-import { squareAround } from './placeLabels';
 import type { Spot } from './schematic';
 import { zoneField } from './zoneField';
 
@@ -12,13 +11,16 @@ const OUTERMOST_FIRST = [9, 8, 7, 6, 5, 4, 3, 2, 1];
 /** A zone is numbered only this near to one of its stations, since elsewhere it is a guess. */
 const NUMBER_REACH = 4 * CELL;
 const NUMBER_SPACING = 480;
+/** Room beyond the map's bounds for the outer rings to close. */
+const RING_ROOM = 24 * CELL;
 
 /** Shades the zones and numbers them. `taken` is what the numbers must avoid. */
 export function shapeZones(
   spots: Spot[],
-  bounds: Box,
+  mapBounds: Box,
   taken: Box[],
 ): Pick<Diagram, 'zones' | 'zoneLabels'> {
+  const bounds = grown(mapBounds, RING_ROOM);
   const columns = (bounds.right - bounds.left) / STEP + 1;
   const rows = (bounds.bottom - bounds.top) / STEP + 1;
   const pointAt = (column: number, row: number): Point => [

@@ -15,14 +15,14 @@ import { usePalette } from '../theme/usePalette';
 import { MapControls } from './MapControls';
 
 /** The root screen on a phone, and beside the panel on a wide screen. */
-export function MainMap() {
+export function MainMap({ panelWidth = 0 }: { panelWidth?: number }) {
   const palette = usePalette();
   const { lookup, diagram } = useNetwork();
   const store = useRecordStore();
   const isWide = useIsWide();
   const isCardOpen = usePathname() === '/station';
   const { top, right, bottom, left: windowLeft } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { steps, stationId, isFramed } = useMapScene();
   const setScene = useSetMapScene();
   const [covered, setCovered] = useState({ top, bottom });
@@ -57,6 +57,7 @@ export function MainMap() {
         lookup={lookup}
         scene={{ route, selectedStationId: stationId }}
         initialViewport={openingViewport(store.getState().records.viewport, lookup)}
+        expectedSize={{ width: width - panelWidth, height }}
         focus={focus}
         onSettle={remember}
         onStationPress={openStation}

@@ -33,11 +33,12 @@ export function MapControls({
   const { journey, destination } = useActiveJourney();
   const isWide = useIsWide();
   const pathname = usePathname();
+  const isCardOpen = pathname === '/station';
   const [unsetPlace, setUnsetPlace] = useState<PlaceKind | null>(null);
 
   function open(link: Href): void {
     // iOS would present a screen that is pushed over a station's card as a second sheet.
-    if (pathname === '/station') router.replace(link);
+    if (isCardOpen) router.replace(link);
     else router.navigate(link);
   }
 

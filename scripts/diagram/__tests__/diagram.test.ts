@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { overlaps } from '../../../src/core/diagram/geometry';
+import { overlaps, squareAround } from '../../../src/core/diagram/geometry';
 import type { Point } from '../../../src/core/diagram/types';
 import { DIAGRAM } from '../../../src/data/diagramData';
 import { NETWORK } from '../../../src/data/network';
-import { inkOf, squareAround } from '../placeLabels';
+import { inkOf } from '../placeLabels';
 
 const { labels, markers, tracks, zones } = DIAGRAM;
 const { stations } = NETWORK;
@@ -67,11 +67,12 @@ it('puts each station in its zone', () => {
   expect(strays.map(({ name }) => name)).toEqual([]);
 });
 
-it('keeps labels off the lines, but for a reported few', () => {
+it('keeps labels off the lines, but for a reported few that are outlined', () => {
   const ink = inkOf(tracks);
   const touching = labels.filter(({ box }) => ink.some((dot) => overlaps(dot, box)));
   console.log(
     `Labels that touch a line: ${touching.map(({ stationId }) => nameOf(stationId)).join(', ')}`,
   );
-  expect(touching.length).toBeLessThan(9);
+  expect(touching.length).toBeLessThan(3);
+  expect(touching.filter(({ isOnLine }) => !isOnLine)).toEqual([]);
 });

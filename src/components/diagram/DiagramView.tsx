@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { Platform, StyleSheet, View, type ViewInstance } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { stationNear, wayBack } from '../../core/diagram/geometry';
-import { LINE_WIDTH } from '../../core/diagram/metrics';
 import type { Box, Diagram, Point, Viewport } from '../../core/diagram/types';
 import {
   areaInView,
@@ -18,15 +17,13 @@ import type { Lookup } from '../../core/network/lookup';
 import { TOUCH_TARGET } from '../../theme/sizes';
 import { DiagramFrame } from './DiagramFrame';
 import { Drawing, type Scene } from './Drawing';
-import { Tracks, Zones } from './layers';
 import { Surface } from './Surface';
+import { Underlay } from './Underlay';
 import { useCamera } from './useCamera';
 import { useMapGestures } from './useMapGestures';
 import { useWheel } from './useWheel';
 
 const GLIDE_MS = 260;
-/** The width in points of the rough whole map that shows beyond the drawn surface mid-gesture. */
-const UNDERLAY_WIDTH = 700;
 
 /** A part of the map to bring into view, clear of the insets. */
 export type Focus = { box: Box; insets: Box };
@@ -37,6 +34,8 @@ type Props = {
   scene: Scene;
   /** Read once. */
   initialViewport: Viewport;
+  /** Lets it draw in the first frame, before it has been measured. */
+  expectedSize: Size;
   focus: Focus | null;
   onSettle: (viewport: Viewport) => void;
   onStationPress: (stationId: string) => void;
@@ -45,7 +44,7 @@ type Props = {
 /** The map that can be dragged, pinched and tapped. */
 export function DiagramView(props: Props) {
   return (
-    <DiagramFrame hasRoute={props.scene.route !== undefined}>
+    <DiagramFrame hasRoute={props.scene.route !== undefined} expectedSize={props.expectedSize}>
       {(size) => <Canvas {...props} size={size} />}
     </DiagramFrame>
   );
@@ -118,17 +117,14 @@ function Canvas({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.frame}>
           <Animated.View style={[styles.camera, cameraStyle]}>
-            <Surface area={bounds} zoom={UNDERLAY_WIDTH / (bounds.right - bounds.left)}>
-              <Zones zones={diagram.zones} />
-              <Tracks
-                tracks={scene.route?.tracks ?? diagram.tracks}
-                lines={lookup.lines}
-                width={LINE_WIDTH}
-              />
-            </Surface>
+            <Underlay
+              diagram={diagram}
+              tracks={scene.route?.tracks ?? diagram.tracks}
+              lines={lookup.lines}
+            />
             {/* A browser keeps a layer's first resolution, so each zoom gets a new one. */}
             <Surface
-              key={drawn.zoom}
+              key={Platform.OS === 'web' ? drawn.zoom : undefined}
               area={area}
               zoom={drawn.zoom}
               testID={camera.isMoving ? 'diagram-moving' : 'diagram'}

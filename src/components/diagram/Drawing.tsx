@@ -1,12 +1,12 @@
 import { useFonts } from 'expo-font';
-import { Circle, G, Rect, Text } from 'react-native-svg';
-import { overlaps, type RouteShape } from '../../core/diagram/geometry';
+import { Circle, G, Rect } from 'react-native-svg';
+import { overlaps, squareAround, type RouteShape } from '../../core/diagram/geometry';
 import { LABEL_SIZE, LINE_WIDTH, ZONE_LABEL_SIZE } from '../../core/diagram/metrics';
 import type { Box, Diagram } from '../../core/diagram/types';
 import type { Lookup } from '../../core/network/lookup';
-import { FONT_FILES, MAP_FONT } from '../../theme/fonts';
+import { FONT_FILES } from '../../theme/fonts';
 import { usePalette } from '../../theme/usePalette';
-import { Labels, Markers, Tracks, Walks, Zones } from './layers';
+import { Labels, Markers, Tracks, Walks, ZoneNumbers, Zones } from './layers';
 import { RouteEnds } from './RouteEnds';
 
 /** Below this many points, labels are specks that cost more to draw than they tell. */
@@ -34,10 +34,16 @@ export function Drawing({
   // A phone does not redraw SVG text when its font arrives, so the labels are keyed by this.
   const [hasFont] = useFonts(FONT_FILES);
   const { lines } = lookup;
-  const labels =
-    zoom * LABEL_SIZE < SMALLEST_LABEL
+  const isDetailed = zoom * LABEL_SIZE >= SMALLEST_LABEL;
+  const labels = isDetailed ? diagram.labels.filter(({ box }) => overlaps(box, area)) : [];
+  // Dimmed behind a route, what is small cannot be seen at all.
+  const isSketch = route !== undefined && zoom < READABLE_ZOOM;
+  const zoneLabels =
+    isSketch || zoom * ZONE_LABEL_SIZE < SMALLEST_LABEL
       ? []
-      : diagram.labels.filter(({ box }) => overlaps(box, area));
+      : diagram.zoneLabels.filter(({ x, y }) =>
+          overlaps(squareAround([x, y], ZONE_LABEL_SIZE), area),
+        );
   const isOnRoute = ({ stationId }: { stationId: string }): boolean =>
     route?.stationIds.includes(stationId) ?? false;
   const selected = selectedStationId ? lookup.station(selectedStationId) : null;
@@ -53,19 +59,7 @@ export function Drawing({
     <>
       <Rect {...ground} />
       <Zones zones={diagram.zones} />
-      {diagram.zoneLabels.map(({ zone, x, y }, index) => (
-        <Text
-          key={index}
-          x={x}
-          y={y}
-          textAnchor="middle"
-          fontFamily={MAP_FONT}
-          fontSize={ZONE_LABEL_SIZE}
-          fill={palette.map.zoneLabel}
-        >
-          {zone}
-        </Text>
-      ))}
+      <ZoneNumbers key={`zones ${hasFont}`} labels={zoneLabels} />
       {selected ? (
         <Circle
           cx={selected.mapX}
@@ -75,10 +69,19 @@ export function Drawing({
           opacity={0.2}
         />
       ) : null}
-      <Tracks tracks={diagram.tracks} lines={lines} width={Math.max(LINE_WIDTH, 1 / zoom)} />
-      <Walks walks={diagram.walks} width={2} />
-      <Markers markers={diagram.markers} lines={lines} />
-      <Labels key={String(hasFont)} labels={labels} />
+      <Tracks
+        tracks={diagram.tracks}
+        lines={lines}
+        width={Math.max(LINE_WIDTH, 1 / zoom)}
+        isDetailed={isDetailed && !isSketch}
+      />
+      {isSketch ? null : (
+        <>
+          <Walks walks={diagram.walks} width={2} />
+          <Markers markers={diagram.markers} lines={lines} />
+          <Labels key={String(hasFont)} labels={labels} />
+        </>
+      )}
       {route ? (
         <G testID="diagram-route">
           <Rect {...ground} opacity={0.82} />
@@ -86,10 +89,11 @@ export function Drawing({
             tracks={route.tracks}
             lines={lines}
             width={Math.max(LINE_WIDTH, LINE_WIDTH / zoom)}
+            isDetailed={!isSketch}
           />
           <Walks walks={route.walks} width={Math.max(2, 2 / zoom)} />
           <Markers markers={diagram.markers.filter(isOnRoute)} lines={lines} />
-          {zoom < READABLE_ZOOM ? (
+          {isSketch ? (
             <RouteEnds route={route} lookup={lookup} zoom={zoom} />
           ) : (
             <Labels labels={labels.filter(isOnRoute)} />

@@ -1,9 +1,9 @@
-import { Circle, Text } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import type { RouteShape } from '../../core/diagram/geometry';
 import { NAME_SIZE, placeNames, type Stop } from '../../core/diagram/routeNames';
 import type { Lookup } from '../../core/network/lookup';
-import { MAP_FONT } from '../../theme/fonts';
 import { usePalette } from '../../theme/usePalette';
+import { MapText } from './MapText';
 
 /** Rings and names where a route starts, changes and ends, the same size at any zoom. */
 export function RouteEnds({
@@ -35,25 +35,18 @@ export function RouteEnds({
           strokeWidth={2 / zoom}
         />
       ))}
-      {/* Each name is drawn twice: first as an outline that lifts it off the route. */}
-      {[map.ground, 'none'].flatMap((stroke) =>
-        names.map(({ name, box }, index) => (
-          <Text
-            key={`${index} ${stroke}`}
-            x={(box.left + box.right) / 2}
-            y={box.bottom - 2 / zoom}
-            textAnchor="middle"
-            fontFamily={MAP_FONT}
-            fontSize={NAME_SIZE / zoom}
-            fill={text}
-            stroke={stroke}
-            strokeWidth={4 / zoom}
-            strokeLinejoin="round"
-          >
-            {name}
-          </Text>
-        )),
-      )}
+      {names.map(({ name, box }) => (
+        <MapText
+          key={name}
+          x={(box.left + box.right) / 2}
+          y={box.bottom - 2 / zoom}
+          textAnchor="middle"
+          fontSize={NAME_SIZE / zoom}
+          isOutlined
+        >
+          {name}
+        </MapText>
+      ))}
     </>
   );
 }

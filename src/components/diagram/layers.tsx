@@ -1,11 +1,25 @@
 import { Fragment } from 'react';
-import { Path, Text } from 'react-native-svg';
-import { LABEL_ROW_HEIGHT, LABEL_SIZE, RING_OUTLINE, TICK_WIDTH } from '../../core/diagram/metrics';
-import type { Label, Marker, Point, Track, WalkPath, ZoneShape } from '../../core/diagram/types';
+import { Path } from 'react-native-svg';
+import {
+  LABEL_ROW_HEIGHT,
+  LABEL_SIZE,
+  RING_OUTLINE,
+  TICK_WIDTH,
+  ZONE_LABEL_SIZE,
+} from '../../core/diagram/metrics';
+import type {
+  Label,
+  Marker,
+  Point,
+  Track,
+  WalkPath,
+  ZoneLabel,
+  ZoneShape,
+} from '../../core/diagram/types';
 import type { Line } from '../../core/network/types';
-import { MAP_FONT } from '../../theme/fonts';
 import { lineColour } from '../../theme/lineColours';
 import { usePalette } from '../../theme/usePalette';
+import { MapText } from './MapText';
 
 // Each layer merges its shapes into few paths, since every SVG element is a native view.
 
@@ -20,22 +34,47 @@ export function Zones({ zones }: { zones: ZoneShape[] }) {
   ));
 }
 
+export function ZoneNumbers({ labels }: { labels: ZoneLabel[] }) {
+  const { zoneLabel } = usePalette().map;
+  return labels.map(({ zone, x, y }) => (
+    <MapText
+      key={`${x} ${y}`}
+      x={x}
+      y={y}
+      textAnchor="middle"
+      fontSize={ZONE_LABEL_SIZE}
+      fill={zoneLabel}
+    >
+      {zone}
+    </MapText>
+  ));
+}
+
 export function Tracks({
   tracks,
   lines,
   width,
+  isDetailed = false,
 }: {
   tracks: Track[];
   lines: Line[];
   width: number;
+  isDetailed?: boolean;
 }) {
   const palette = usePalette();
   return lines.map((line) => {
     const d = toPath(
       tracks.filter((track) => track.lineId === line.id).map(({ points }) => points),
     );
+    // Colour alone does not tell the Windrush line from the Central, or the Mildmay from the Victoria.
+    const isHollow = isDetailed && line.mode !== 'tube';
     return d ? (
-      <Path key={line.id} d={d} stroke={lineColour(line, palette)} strokeWidth={width} {...ROUND} />
+      <Fragment key={line.id}>
+        <Path d={d} stroke={lineColour(line, palette)} strokeWidth={width} {...ROUND} />
+        {isHollow ? (
+          <Path d={d} stroke={palette.map.ringFill} strokeWidth={width * 0.3} {...ROUND} />
+        ) : null}
+      </Fragment>
     ) : null;
   });
 }
@@ -48,9 +87,15 @@ export function Walks({ walks, width }: { walks: WalkPath[]; width: number }) {
   ) : null;
 }
 
+/** Starts a little way out, so that a tick does not plug a hollow line. */
+const strokeOf = ({ from: [x, y], to }: Marker): Point[] => [
+  [x + (to[0] - x) / 8, y + (to[1] - y) / 8],
+  to,
+];
+
 export function Markers({ markers, lines }: { markers: Marker[]; lines: Line[] }) {
   const palette = usePalette();
-  const strokes = (some: Marker[]): string => toPath(some.map(({ from, to }) => [from, to]));
+  const strokes = (some: Marker[]): string => toPath(some.map(strokeOf));
   const rings = markers.filter((marker) => marker.kind === 'ring');
   return (
     <>
@@ -81,20 +126,18 @@ export function Markers({ markers, lines }: { markers: Marker[]; lines: Line[] }
 }
 
 /** A component of its own, so that a redraw skips the labels that are already there. */
-function StationLabel({ label: { rows, x, y, anchor } }: { label: Label }) {
-  const { text } = usePalette();
+function StationLabel({ label: { rows, x, y, anchor, isOnLine } }: { label: Label }) {
   return rows.map((row, index) => (
-    <Text
+    <MapText
       key={index}
       x={x}
       y={y + index * LABEL_ROW_HEIGHT}
       textAnchor={anchor}
-      fontFamily={MAP_FONT}
       fontSize={LABEL_SIZE}
-      fill={text}
+      isOutlined={isOnLine}
     >
       {row}
-    </Text>
+    </MapText>
   ));
 }
 

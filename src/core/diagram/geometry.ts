@@ -13,6 +13,13 @@ export type RouteShape = {
 export const overlaps = (a: Box, b: Box): boolean =>
   a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 
+export function grown({ left, top, right, bottom }: Box, by: number): Box {
+  return { left: left - by, top: top - by, right: right + by, bottom: bottom + by };
+}
+
+export const squareAround = ([x, y]: Point, reach: number): Box =>
+  grown({ left: x, top: y, right: x, bottom: y }, reach);
+
 const joins = (path: WalkPath, a: string, b: string): boolean =>
   (path.fromStationId === a && path.toStationId === b) ||
   (path.fromStationId === b && path.toStationId === a);

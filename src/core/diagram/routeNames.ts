@@ -1,4 +1,4 @@
-import { overlaps } from './geometry';
+import { grown, overlaps, squareAround } from './geometry';
 import type { Box, Point } from './types';
 import { boxAround, FRAMING_MARGIN } from './viewport';
 
@@ -14,10 +14,6 @@ const SIDES = [-1, 1, 0]
 
 export type Stop = { name: string; at: Point };
 export type PlacedName = { name: string; box: Box };
-
-function grown({ left, top, right, bottom }: Box, by: number): Box {
-  return { left: left - by, top: top - by, right: right + by, bottom: bottom + by };
-}
 
 /** Short pieces of a path, whose boxes hug it even where it slants. */
 function pieces(points: Point[], length: number): Box[] {
@@ -55,7 +51,7 @@ export function placeNames(stops: Stop[], paths: Point[][], zoom: number): Place
   const frame = grown(boxAround([...points, ...paths.flat()]), FRAMING_MARGIN / zoom);
   const middle = (frame.left + frame.right) / 2;
   const halfWidth = Math.max(frame.right - middle, LEAST_HALF_WIDTH / zoom);
-  const rings = points.map((point) => grown(boxAround([point]), (GAP - 2) / zoom));
+  const rings = points.map((point) => squareAround(point, (GAP - 2) / zoom));
   const strokes = paths.flatMap((path) => pieces(path, GAP / zoom));
 
   function cost(box: Box): number {

@@ -20,6 +20,8 @@ export type Label = {
   y: number;
   anchor: 'start' | 'middle' | 'end';
   box: Box;
+  /** There was no room for it clear of the lines and walks. */
+  isOnLine?: boolean;
 };
 
 /** A dotted walking link. */
