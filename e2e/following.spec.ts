@@ -7,7 +7,7 @@ test('check 9, active journey, in the app: it counts down, survives a restart an
   await page.clock.install();
   await page.goto('/journey?from=HUBBRX&to=940GZZLUOVL');
   await button(page, 'Start').click();
-  await expect(page.getByRole('timer')).toHaveText(/^(2:00|1:\d\d)to Stockwell$/);
+  await expect(page.getByRole('timer')).toHaveText(/^(2 min 0|1 min \d+) sto Stockwell$/);
   await expect(page.getByText(/cannot show the journey on a lock screen/)).toBeVisible();
   await page.clock.fastForward('05:00');
   await expect(page.getByRole('timer')).toHaveText('Arrivingat Stockwell');

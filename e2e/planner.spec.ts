@@ -73,6 +73,7 @@ for (const link of [
   '/journey?from=HUBBAN&to=<b>',
   '/station?id=x',
   '/nowhere',
+  '/_sitemap',
 ]) {
   test(`the bad link ${link} gets a clear message`, async ({ page }) => {
     await page.goto(link);

@@ -28,7 +28,7 @@ export function BandHeading({
           {title}
         </Copy>
         {subtitle ? (
-          <Copy size="subtitle" ink="onBand">
+          <Copy size="subtitle" isCapped ink="onBand">
             {subtitle}
           </Copy>
         ) : null}

@@ -1,37 +1,50 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import type { Key, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN } from '../theme/sizes';
 import { usePalette } from '../theme/usePalette';
 
-/** A coloured band over a tray. Without children, the band's content sits in the middle. */
+/** A coloured band over a tray. Without children, the band fills the page. */
 export function BandPage({
   band,
   footer,
   refreshControl,
+  contentKey,
   children,
 }: {
   band: ReactNode;
   /** Stays in reach while the rest scrolls. */
   footer?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
+  /** A new value starts the page again from its top. */
+  contentKey?: Key;
   children?: ReactNode;
 }) {
   const palette = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const sides = { paddingLeft: left + 12, paddingRight: right + 12 };
   return (
-    <View role="main" style={[styles.page, { backgroundColor: palette.band, paddingTop: top }]}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[styles.page, { backgroundColor: palette.band, paddingTop: top }]}
+    >
       {/* The band scrolls too, so that large text or a short screen leaves room for the tray. */}
       <ScrollView
-        contentContainerStyle={[styles.content, !children && styles.centred]}
+        key={contentKey}
+        contentContainerStyle={styles.grow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
         refreshControl={refreshControl}
       >
-        <View style={sides}>
-          <View style={[COLUMN, styles.band]}>{band}</View>
+        <View style={[sides, !children && styles.grow]}>
+          <View style={[COLUMN, styles.band, !children && styles.grow]}>{band}</View>
         </View>
         {children ? (
           <View
@@ -56,14 +69,13 @@ export function BandPage({
           <View style={COLUMN}>{footer}</View>
         </View>
       ) : null}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1 },
-  centred: { justifyContent: 'center' },
+  grow: { flexGrow: 1 },
   band: { gap: 12, paddingTop: 14, paddingBottom: 18 },
   tray: { flexGrow: 1, borderTopLeftRadius: 32, borderTopRightRadius: 32 },
   footer: { borderTopWidth: 1, paddingTop: 12 },

@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useLocalSearchParams } from 'expo-router';
 import type { Station } from '../core/network/types';
-import type { JourneyOption, TripEnd } from '../core/planning/types';
+import type { TripEnd } from '../core/planning/types';
 import { useNetwork } from '../providers/NetworkProvider';
 
 export type TripEnds = Record<TripEnd, Station | null>;
@@ -24,18 +23,4 @@ export function useTripLink(defaultFromId: string | null = null): {
     ends: { from: find(from ?? defaultFromId), to: find(to) },
     hasUnknownStation: [from, to].some((id) => id && !find(id)),
   };
-}
-
-export function useOptions({ from, to }: TripEnds): JourneyOption[] {
-  const { plan } = useNetwork();
-  return useMemo(
-    () => (from && to ? plan({ fromStationId: from.id, toStationId: to.id }) : []),
-    [plan, from, to],
-  );
-}
-
-/** Goes back, or to the map where nothing is behind this screen. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }

@@ -5,8 +5,8 @@ import { BandPage } from '../components/BandPage';
 import { Copy } from '../components/Copy';
 import { RowGroup } from '../components/RowGroup';
 import about from '../data/about.json';
-import { goBack } from '../hooks/useTripLink';
 import { APP_VERSION } from '../lib/appIdentity';
+import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
 import { longDate } from '../wording/times';
 

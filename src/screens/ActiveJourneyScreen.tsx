@@ -12,7 +12,7 @@ import { useActiveJourney } from '../hooks/useActiveJourney';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsWide } from '../hooks/useIsWide';
 import { useShowOnMap } from '../hooks/useShowOnMap';
-import { goBack } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useServices } from '../providers/ServicesProvider';
 import { useStatus } from '../providers/StatusProvider';
@@ -54,6 +54,7 @@ export function ActiveJourneyScreen() {
   const { steps, stepIndex, stepStartedAt } = journey;
   return (
     <BandPage
+      contentKey={`${stepIndex} ${stepStartedAt}`}
       band={
         <>
           <BandHeading
@@ -61,7 +62,7 @@ export function ActiveJourneyScreen() {
             subtitle={t('active.progress', { number: stepIndex + 1, count: steps.length })}
             onBack={goBack}
           />
-          <Countdown key={stepStartedAt} journey={journey} />
+          <Countdown journey={journey} />
         </>
       }
       footer={

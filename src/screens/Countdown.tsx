@@ -13,13 +13,15 @@ export function Countdown({ journey }: { journey: ActiveJourney }) {
   const seconds = secondsLeft(journey, useNow(1000));
   const step = journey.steps[journey.stepIndex];
   const station = lookup.station(step.toStationId).name;
+  const isBetweenTrains = step.kind === 'change' && step.fromLineId && step.toLineId;
+  const goal = isBetweenTrains ? 'active.toChange' : 'active.to';
   return (
     <View role="timer" accessible style={styles.row}>
-      <Copy size="countdown" ink="onBand" style={styles.digits}>
+      <Copy size="countdown" isCapped ink="onBand" style={styles.digits}>
         {countdownText(seconds)}
       </Copy>
       <Copy ink="onBand" style={styles.words}>
-        {t(seconds === 0 ? 'active.at' : `active.until.${step.kind}`, { station })}
+        {t(seconds === 0 ? 'active.at' : goal, { station })}
       </Copy>
     </View>
   );

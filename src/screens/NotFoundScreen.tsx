@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DeadEnd } from '../components/DeadEnd';
-import { goBack } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

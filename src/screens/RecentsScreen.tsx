@@ -10,7 +10,7 @@ import { Notice } from '../components/Notice';
 import { TripRow } from '../components/recents/TripRow';
 import { RowGroup } from '../components/RowGroup';
 import { withoutTrip } from '../core/places/recents';
-import { goBack } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useRecordStore, useStored } from '../providers/ServicesProvider';
 import { timeAndDay } from '../wording/times';

@@ -11,7 +11,8 @@ import { withRecentStation } from '../core/places/recents';
 import { PLACE_KINDS } from '../core/places/savedPlaces';
 import { useSavedPlaces } from '../hooks/useSavedPlaces';
 import { useStationSearch } from '../hooks/useStationSearch';
-import { goBack, toParams, useTripLink } from '../hooks/useTripLink';
+import { toParams, useTripLink } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useRecordStore } from '../providers/ServicesProvider';
 

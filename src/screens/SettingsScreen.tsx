@@ -10,7 +10,7 @@ import { RowGroup } from '../components/RowGroup';
 import { PLACE_KINDS, type PlaceKind } from '../core/places/savedPlaces';
 import { THEMES } from '../core/storage/records';
 import { useSavedPlaces } from '../hooks/useSavedPlaces';
-import { goBack } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 import { useRecordStore, useStored } from '../providers/ServicesProvider';
 import { usePalette } from '../theme/usePalette';
 

@@ -12,7 +12,7 @@ import { PLACE_KINDS } from '../core/places/savedPlaces';
 import { useIsWide } from '../hooks/useIsWide';
 import { useSavedPlaces } from '../hooks/useSavedPlaces';
 import { useShowOnMap } from '../hooks/useShowOnMap';
-import { goBack } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useStatus } from '../providers/StatusProvider';
 import { SHEET_SHARE } from '../theme/sizes';

@@ -5,7 +5,7 @@ import { BandPage } from '../components/BandPage';
 import { IconButton } from '../components/IconButton';
 import { StatusAge } from '../components/status/StatusAge';
 import { StatusList } from '../components/status/StatusList';
-import { goBack } from '../hooks/useTripLink';
+import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
 import { useStatus } from '../providers/StatusProvider';
 import { usePalette } from '../theme/usePalette';

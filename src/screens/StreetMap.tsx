@@ -71,7 +71,7 @@ function OnlineMap({ station, source = openStreetMap }: Props) {
         </View>
       </View>
       <Tappable role="link" onPress={() => void openURL(CREDIT_URL)} style={styles.credit}>
-        <Copy size="caption" ink="secondary">
+        <Copy size="caption" isCapped style={styles.creditText}>
           {t('station.credit')}
         </Copy>
       </Tappable>
@@ -82,5 +82,12 @@ function OnlineMap({ station, source = openStreetMap }: Props) {
 const styles = StyleSheet.create({
   map: { height: HEIGHT, borderRadius: 12, overflow: 'hidden', pointerEvents: 'none' },
   pin: { position: 'absolute', alignSelf: 'center', bottom: '50%' },
-  credit: { alignSelf: 'flex-end', justifyContent: 'center' },
+  // At the top, which is the first part of the map to scroll into view.
+  credit: { position: 'absolute', top: 6, right: 6 },
+  creditText: {
+    color: LIGHT.text,
+    backgroundColor: LIGHT.card,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
 });

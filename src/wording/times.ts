@@ -19,8 +19,9 @@ export function longDate(isoDate: string): string {
   });
 }
 
-/** "4:05", and "Arriving" at zero. */
+/** "4 min 5 s", since "11:05 to Bank" reads as a departure time. "Arriving" at zero. */
 export function countdownText(seconds: number): string {
   if (seconds === 0) return t('active.arriving');
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const left = { minutes: Math.floor(seconds / 60), seconds: seconds % 60 };
+  return t(left.minutes > 0 ? 'active.minutesLeft' : 'active.secondsLeft', left);
 }

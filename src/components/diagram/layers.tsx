@@ -72,7 +72,7 @@ export function Tracks({
       <Fragment key={line.id}>
         <Path d={d} stroke={lineColour(line, palette)} strokeWidth={width} {...ROUND} />
         {isHollow ? (
-          <Path d={d} stroke={palette.map.ringFill} strokeWidth={width * 0.3} {...ROUND} />
+          <Path d={d} stroke={palette.map.ringFill} strokeWidth={width / 4} {...ROUND} />
         ) : null}
       </Fragment>
     ) : null;

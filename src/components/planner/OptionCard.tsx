@@ -53,32 +53,28 @@ export function OptionCard({
         { backgroundColor: palette.card, boxShadow: `0 8px 20px ${palette.shadow}` },
       ]}
     >
-      <View style={styles.top}>
-        <View style={styles.summary}>
-          <View style={styles.labels}>
-            {text.labels.map((label) => (
-              <Copy
-                key={label}
-                size="badge"
-                ink="accent"
-                style={[styles.label, { borderColor: palette.outline }]}
-              >
-                {label}
-              </Copy>
-            ))}
-          </View>
-          <Copy>{text.changes}</Copy>
-        </View>
-        <View style={styles.time}>
-          <Copy size="minutes">{text.minutes}</Copy>
-          {text.difference ? (
-            <Copy size="caption" ink="secondary">
-              {text.difference}
-            </Copy>
-          ) : null}
-        </View>
+      <View style={styles.row}>
+        {text.labels.map((label) => (
+          <Copy
+            key={label}
+            size="badge"
+            ink="accent"
+            style={[styles.label, { borderColor: palette.outline }]}
+          >
+            {label}
+          </Copy>
+        ))}
       </View>
-      <View style={styles.strip}>
+      <View style={[styles.row, styles.summary]}>
+        <Copy style={styles.changes}>{text.changes}</Copy>
+        {text.difference ? (
+          <Copy size="subtitle" ink="secondary">
+            {text.difference}
+          </Copy>
+        ) : null}
+        <Copy size="minutes">{text.minutes}</Copy>
+      </View>
+      <View style={styles.row}>
         {legs.map((line, index) => (
           <View key={index} style={styles.leg}>
             {index > 0 ? (
@@ -104,11 +100,15 @@ export function OptionCard({
 
 const styles = StyleSheet.create({
   card: { gap: 8, borderRadius: 20, paddingHorizontal: 18, paddingVertical: 14 },
-  top: { flexDirection: 'row', gap: 10 },
-  summary: { flex: 1, gap: 6 },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  label: { borderWidth: 1, borderRadius: 12, paddingHorizontal: 8, paddingVertical: 2 },
-  time: { alignItems: 'flex-end' },
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  label: {
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: 12,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+  summary: { alignItems: 'baseline', columnGap: 10 },
+  changes: { flexGrow: 1, maxWidth: '100%' },
   leg: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
 });

@@ -36,7 +36,7 @@ export function TripCard({
           <Copy size="caption" ink="secondary">
             {label}
           </Copy>
-          <Copy size="field" ink={ends[end] ? 'text' : 'secondary'}>
+          <Copy size="field" isCapped ink={ends[end] ? 'text' : 'secondary'}>
             {station}
           </Copy>
         </View>
@@ -62,7 +62,14 @@ export function TripCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: 15, padding: 4 },
+  // The margins centre it on a band that has no tray.
+  card: {
+    marginVertical: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 15,
+    padding: 4,
+  },
   grow: { flex: 1 },
   field: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingVertical: 6 },
   icon: { width: 50, alignItems: 'center' },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Lookup } from '../../core/network/lookup';
 import type { Station } from '../../core/network/types';
@@ -6,13 +7,20 @@ import { usePalette } from '../../theme/usePalette';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 
+/** As many as show above a keyboard. */
+const FIRST_ROWS = 7;
+const NONE: Station[] = [];
+
 type Choosing = { lookup: Lookup; onSelect: (station: Station) => void };
 
 export function StationList({ stations, lookup, onSelect }: Choosing & { stations: Station[] }) {
+  // A keystroke paints the first rows at once, and the others follow.
+  const isSettled = useDeferredValue(stations, NONE) === stations;
+  const shown = isSettled ? stations : stations.slice(0, FIRST_ROWS);
   return (
     <RowGroup>
       {/* Keyed by place, since rewording a row costs far less than building one. */}
-      {stations.map((station, index) => (
+      {shown.map((station, index) => (
         <StationRow key={index} station={station} lookup={lookup} onSelect={onSelect} />
       ))}
     </RowGroup>
@@ -25,13 +33,22 @@ function StationRow({ station, lookup, onSelect }: Choosing & { station: Station
   const lineNames = lines.map((line) => line.name).join(', ');
   return (
     <Row label={station.name} caption={lineNames} onPress={() => onSelect(station)}>
-      {lines.map((line, index) => (
-        <View key={index} style={[styles.dot, { backgroundColor: lineColour(line, palette) }]} />
-      ))}
+      <View style={styles.dots}>
+        {lines.map((line, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: lineColour(line, palette) }]} />
+        ))}
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  dots: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 3,
+    maxWidth: 43,
+  },
   dot: { width: 12, height: 12, borderRadius: 6 },
 });

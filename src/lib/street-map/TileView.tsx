@@ -1,9 +1,11 @@
 import { WebView } from 'react-native-webview';
 import type { Tile } from '../../core/streets/streetMap';
-import { USER_AGENT } from '../appIdentity';
+import { SITE_URL, USER_AGENT } from '../appIdentity';
 import { TILE_ORIGIN } from './openStreetMap';
 
 export type TileViewProps = { tiles: Tile[]; onLoad: () => void; onFail: () => void };
+
+const PAGE_URL = SITE_URL ? new URL(SITE_URL).href : 'about:blank';
 
 function page(tiles: Tile[]): string {
   const images = tiles.map(
@@ -20,10 +22,10 @@ ${images.join('')}
 export function TileView({ tiles, onLoad, onFail }: TileViewProps) {
   return (
     <WebView
-      source={{ html: page(tiles) }}
+      source={{ html: page(tiles), baseUrl: SITE_URL }}
       userAgent={USER_AGENT}
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      onShouldStartLoadWithRequest={({ url }) => url === PAGE_URL}
       onMessage={({ nativeEvent }) => (nativeEvent.data === 'loaded' ? onLoad() : onFail())}
       onError={onFail}
       onContentProcessDidTerminate={onFail}

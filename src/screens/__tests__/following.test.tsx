@@ -77,7 +77,7 @@ describe.each([
     const [first] = lockScreen();
     expect(first.text).toMatch(/Victoria line[^]*Northbound[^]*Change at Stockwell/);
     expect(Math.ceil((first.endsAt - Date.now()) / 1000)).toBe(120);
-    expect(screen.getByRole('timer')).toHaveTextContent(/^2:00to Stockwell/);
+    expect(screen.getByRole('timer')).toHaveTextContent(/^2 min 0 sto Stockwell/);
 
     await tapOnLockScreen(first);
     await tapOnLockScreen(first);
