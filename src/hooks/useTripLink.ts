@@ -19,8 +19,9 @@ export function useTripLink(defaultFromId: string | null = null): {
   const { lookup } = useNetwork();
   const { from, to } = useLocalSearchParams<Partial<Record<TripEnd, string>>>();
   const find = lookup.findStation;
+  const fromId = from ?? defaultFromId;
   return {
-    ends: { from: find(from ?? defaultFromId), to: find(to) },
+    ends: { from: find(fromId), to: find(to) },
     hasUnknownStation: [from, to].some((id) => id && !find(id)),
   };
 }
