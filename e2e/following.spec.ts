@@ -58,3 +58,14 @@ test('a trip can be planned and followed by names and keys alone, without the ma
   await activate('Next step');
   await expect(page.getByRole('alert')).toHaveText('You have arrived at Pimlico');
 });
+
+test('Next step brings the countdown back into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/journey?from=940GZZLUGHK&to=HUBCUT');
+  await button(page, 'Start').click();
+  await page.getByText(/cannot show the journey/).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('timer')).not.toBeInViewport();
+  await button(page, 'Next step').click();
+  await expect(page.getByRole('timer')).toContainText('to change trains');
+  await expect(page.getByRole('timer')).toBeInViewport();
+});

@@ -1,4 +1,13 @@
-import { cards, field, openThenGoOffline, planTrip, searchBox, stationRow } from './support/app';
+import {
+  button,
+  cards,
+  field,
+  go,
+  openThenGoOffline,
+  planTrip,
+  searchBox,
+  stationRow,
+} from './support/app';
 import { drag, drawing, mapMiddle, pinchOpen, viewport } from './support/map';
 import { expect, test } from './support/test';
 
@@ -103,4 +112,35 @@ test('a fold keeps the open journey', async ({ page }) => {
   await page.setViewportSize(SIZES.unfolded);
   await expect(page.getByText('Get off at King')).toBeVisible();
   await expect(drawing(page).getByTestId('diagram-route')).toContainText('Brixton');
+});
+
+test("an unfolded station card takes the panel's full width, and a rotation keeps it", async ({
+  page,
+}) => {
+  await page.goto('/station?id=HUBBAN');
+  const card = page.getByTestId('station-card');
+  await expect(card).toContainText('Zone 1');
+  for (const size of [SIZES.unfolded, { width: 829, height: 690 }]) {
+    await page.setViewportSize(size);
+    const width = Math.min(380, size.width / 2);
+    await expect.poll(() => card.boundingBox()).toEqual({ x: 0, y: 0, width, height: size.height });
+    await expect(drawing(page).getByText('Bank', { exact: true })).toBeInViewport();
+  }
+});
+
+test('beside the panel, a route stays highlighted from its option to its end', async ({ page }) => {
+  await page.setViewportSize(SIZES.tablet);
+  await page.goto('/planner?from=HUBBRX&to=HUBKGX');
+  const map = page.getByRole('img', { name: /^Diagram/ });
+  await expect(map).toHaveAccessibleName(/journey highlighted/);
+  const changes = await map.evaluateHandle((element) => {
+    const seen = [];
+    new MutationObserver(() => seen.push(element.ariaLabel)).observe(element, {
+      attributeFilter: ['aria-label'],
+    });
+    return seen;
+  });
+  for (const target of [cards(page).first(), button(page, 'Start'), button(page, 'End')])
+    await go(target);
+  await expect.poll(() => changes.jsonValue()).toEqual([expect.stringContaining('Find a station')]);
 });

@@ -41,19 +41,13 @@ test('Back returns to the same results from a journey and from Search', async ({
 test('a linked journey shows its stops on a tap, and goes back to the map', async ({ page }) => {
   await page.goto('/journey?from=HUBBRX&to=HUBKGX');
   await expect(page.getByText('Get off at King')).toBeVisible();
-  await expect(
-    page
-      .getByRole('main')
-      .locator('div', { hasText: /^Pimlico$/ })
-      .last(),
-  ).toBeHidden();
+  const stop = page
+    .getByRole('main')
+    .locator('div', { hasText: /^Pimlico$/ })
+    .last();
+  await expect(stop).toBeHidden();
   await page.getByRole('button', { name: /Show the stops in between/ }).click();
-  await expect(
-    page
-      .getByRole('main')
-      .locator('div', { hasText: /^Pimlico$/ })
-      .last(),
-  ).toBeVisible();
+  await expect(stop).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Find a station' })).toBeVisible();
 });

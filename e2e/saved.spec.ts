@@ -1,3 +1,4 @@
+import stations from '../src/data/stations.json';
 import { button, cards, choose, field, go, pick, planTrip } from './support/app';
 import { drawing, touchDrag } from './support/map';
 import { expect, test } from './support/test';
@@ -118,4 +119,19 @@ test('check 12, dark theme: a dark map with legible labels, after a restart too'
     expect(ground).toBeLessThan(0.02);
     expect((label + 0.05) / (ground + 0.05)).toBeGreaterThan(7);
   }
+});
+
+test('a long list of recents shows them all, and keeps its place when one goes', async ({
+  page,
+}) => {
+  for (const { id } of stations.slice(0, 14)) {
+    await page.goto(`/journey?from=HUBWAT&to=${id}`);
+    await expect(button(page, 'Start')).toBeVisible();
+  }
+  await page.goto('/recents');
+  await expect(trips(page)).toHaveCount(14);
+  await button(page, 'Clear all').scrollIntoViewIfNeeded();
+  await touchDrag(page, trips(page).last(), -160);
+  await expect(trips(page)).toHaveCount(13);
+  await expect(button(page, 'Clear all')).toBeInViewport();
 });

@@ -1,20 +1,28 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { usePalette } from '../theme/usePalette';
 import { Copy } from './Copy';
+
+/** As many as show above a keyboard. */
+const FIRST_ROWS = 6;
 
 /** Rows on one card, with a rule between each two, under a title if given one. */
 export function RowGroup({
   title,
   role,
+  contentKey,
   children,
 }: {
   title?: string;
   role?: ViewProps['role'];
+  /** A new value marks the rows as a new list. */
+  contentKey?: unknown;
   children: ReactNode;
 }) {
   const { card, divider } = usePalette();
   const rows = Children.toArray(children).filter(isValidElement);
+  // A new list paints its first rows at once, and the others follow.
+  const isWhole = useDeferredValue(contentKey, null) === contentKey;
   return (
     <View style={styles.section}>
       {title ? (
@@ -27,7 +35,7 @@ export function RowGroup({
         aria-label={role && title}
         style={[styles.group, { backgroundColor: card }]}
       >
-        {rows.map((row, index) => (
+        {(isWhole ? rows : rows.slice(0, FIRST_ROWS)).map((row, index) => (
           <View key={row.key} style={index > 0 && [styles.ruled, { borderColor: divider }]}>
             {row}
           </View>

@@ -13,7 +13,7 @@ type NetworkValue = {
   lookup: Lookup;
   diagram: Diagram;
   plan: (trip: Trip) => JourneyOption[];
-  /** Loads what planning needs, which is otherwise left until the first plan. */
+  /** Plans any trip, so that the traveller's first one has no data or code to wait for. */
   prepareToPlan: () => void;
 };
 
@@ -27,7 +27,10 @@ function loadNetwork(): NetworkValue {
   return {
     lookup: LOOKUP,
     diagram: DIAGRAM,
-    prepareToPlan: loadGraph,
+    prepareToPlan() {
+      const [from, to] = LOOKUP.stations;
+      planTrip(loadGraph(), { fromStationId: from.id, toStationId: to.id });
+    },
     plan(trip) {
       if (last?.fromStationId !== trip.fromStationId || last.toStationId !== trip.toStationId)
         last = { ...trip, options: planTrip(loadGraph(), trip) };

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Lookup } from '../../core/network/lookup';
 import type { Station } from '../../core/network/types';
@@ -7,20 +6,13 @@ import { usePalette } from '../../theme/usePalette';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 
-/** As many as show above a keyboard. */
-const FIRST_ROWS = 7;
-const NONE: Station[] = [];
-
 type Choosing = { lookup: Lookup; onSelect: (station: Station) => void };
 
 export function StationList({ stations, lookup, onSelect }: Choosing & { stations: Station[] }) {
-  // A keystroke paints the first rows at once, and the others follow.
-  const isSettled = useDeferredValue(stations, NONE) === stations;
-  const shown = isSettled ? stations : stations.slice(0, FIRST_ROWS);
   return (
-    <RowGroup>
+    <RowGroup contentKey={stations}>
       {/* Keyed by place, since rewording a row costs far less than building one. */}
-      {shown.map((station, index) => (
+      {stations.map((station, index) => (
         <StationRow key={index} station={station} lookup={lookup} onSelect={onSelect} />
       ))}
     </RowGroup>

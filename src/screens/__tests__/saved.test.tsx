@@ -12,7 +12,8 @@ it('sets Work from a station card, plans to it, and clears it', async () => {
   expect(screen.getByRole('button', { name: 'Saved as Work' })).toBeDisabled();
   await press('Close');
   await press('Work');
-  expect(screen.getByRole('button', { name: 'From: Oxford Circus' })).toBeVisible();
+  // The card has brought the map to Bank.
+  expect(screen.getByRole('button', { name: 'From: Monument' })).toBeVisible();
   await press('Back');
   await press('Settings');
   await press('Clear Work');
