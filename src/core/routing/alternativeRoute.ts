@@ -22,7 +22,7 @@ type Course = {
 
 /** The quickest route that is really different from each card and not much slower, if any. */
 export function alternativeRoute(costs: CostsToGo, cards: Leg[]): Leg | null {
-  const fastest = shownMinutes(costs.best);
+  const fastest = shownMinutes(cards[0].cost);
   const longest = Math.floor(Math.min(fastest * 1.5 + 5, fastest + MOST_EXTRA_MINUTES));
 
   const courses = new Map<Leg, Course>();

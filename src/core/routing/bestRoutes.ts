@@ -1,7 +1,7 @@
 import { AVOID_CHANGES, CostsToGo } from './CostsToGo';
 import { directRides } from './directRides';
 import { MINUTE, type Graph } from './graph';
-import { routesInOrder, type Judge, type Leg } from './routesInOrder';
+import { legsOf, routesInOrder, type Judge, type Leg } from './routesInOrder';
 
 export const shownMinutes = (cost: number): number => Math.round(cost / MINUTE);
 
@@ -12,15 +12,38 @@ export const slackUpTo = (minutes: number, cost: number): number =>
 const byPlaceAndChanges: Judge = ({ end, changes, ride }) =>
   (end.index * 32 + changes) * 2 + (ride ? 1 : 0);
 
+/** Whether a ride follows the train just left, which goes there too and cannot be overtaken. */
+function takesTrainBehind({ ride, previous: change, end }: Leg): boolean {
+  if (!ride || !change || change.start !== change.end) return false;
+  for (let call = change.previous!.ride!.alight.next; call; call = call.next)
+    if (call.node === end) return true;
+  return false;
+}
+
+const withoutOvertaking: Judge = (leg) =>
+  takesTrainBehind(leg)
+    ? null
+    : `${byPlaceAndChanges(leg)} ${(leg.ride ?? leg.previous?.ride)?.board.run.id}`;
+
+function fewestChangesWithin(costs: CostsToGo, minutes: number, judge: Judge): Leg | undefined {
+  let best: Leg | undefined;
+  for (const route of routesInOrder(costs, slackUpTo(minutes, costs.best), judge)) {
+    if (!best || route.changes < best.changes) best = route;
+  }
+  return best;
+}
+
 /** Of the routes that show the least minutes, the one with the fewest changes. */
 export function fastestRoute(costs: CostsToGo): Leg {
-  const slack = slackUpTo(shownMinutes(costs.best), costs.best);
-  let fastest: Leg | undefined;
-  for (const route of routesInOrder(costs, slack, byPlaceAndChanges)) {
-    if (!fastest || route.changes < fastest.changes) fastest = route;
+  const least = shownMinutes(costs.best);
+  const onPaper = fewestChangesWithin(costs, least, byPlaceAndChanges);
+  if (!onPaper) throw new Error(`No route from ${costs.origin.id} to ${costs.destination.id}`);
+  if (!legsOf(onPaper).some(takesTrainBehind)) return onPaper;
+  // Rare, so only now are the trains told apart, which is slower.
+  for (let minutes = least; ; minutes++) {
+    const route = fewestChangesWithin(costs, minutes, withoutOvertaking);
+    if (route) return route;
   }
-  if (!fastest) throw new Error(`No route from ${costs.origin.id} to ${costs.destination.id}`);
-  return fastest;
 }
 
 /** The least (changes, minutes): `fastest` itself unless some route has fewer changes. */

@@ -105,6 +105,17 @@ describe('changes and walks', () => {
     expect(walk.steps).toMatchObject([{ kind: 'change', walkMinutes: walk.totalMinutes }]);
   });
 
+  it.each(['Canary Wharf', 'Abbey Wood', 'Cutty Sark'])(
+    'does not leave a train to %s for the semi-fast one behind it',
+    (to) => {
+      for (const { text } of plan(T4, to)) expect(text).not.toContain('Change at Southall');
+    },
+  );
+
+  it('still changes to a line that does overtake', () => {
+    expect(plan('Acton Main Line', 'Barons Court')[0].text).toContain('to the Piccadilly line');
+  });
+
   it('words a walk at the end as a walk', () => {
     const changes = plan('Angel', 'Monument').map(({ card }) => card.changes);
     expect(changes).toContain('1 train + walk');
