@@ -106,12 +106,24 @@ test('failed tiles leave the rest of the card', async ({ page }) => {
   await expect(page.getByText('Outside the fare zones')).toBeVisible();
 });
 
-test('a fold keeps the open journey', async ({ page }) => {
+test('a fold keeps the open journey, and the zoom chosen on its route', async ({ page }) => {
   await page.goto('/journey?from=HUBBRX&to=HUBKGX');
   await expect(page.getByText('Get off at King')).toBeVisible();
   await page.setViewportSize(SIZES.unfolded);
   await expect(page.getByText('Get off at King')).toBeVisible();
   await expect(drawing(page).getByTestId('diagram-route')).toContainText('Brixton');
+  await expect.poll(async () => (await viewport(page)).zoom).toBeLessThan(1);
+  const framed = await viewport(page);
+  await pinchOpen(page);
+  await expect.poll(async () => (await viewport(page)).zoom).toBeGreaterThan(framed.zoom * 1.3);
+  const zoomed = await viewport(page);
+  await page.setViewportSize(SIZES.folded);
+  await expect(button(page, 'Recents')).toBeHidden();
+  await page.setViewportSize(SIZES.unfolded);
+  await expect(button(page, 'Recents')).toBeVisible();
+  // Long enough for a glide back to the whole route to have ended.
+  await page.waitForTimeout(800);
+  expect(await viewport(page)).toEqual(zoomed);
 });
 
 test("an unfolded station card takes the panel's full width, and a rotation keeps it", async ({

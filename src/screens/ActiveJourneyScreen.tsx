@@ -10,7 +10,6 @@ import { Notice } from '../components/Notice';
 import { currentStepRef } from '../core/journey/activeJourney';
 import { useActiveJourney } from '../hooks/useActiveJourney';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useIsWide } from '../hooks/useIsWide';
 import { useShowOnMap } from '../hooks/useShowOnMap';
 import { goBack } from '../lib/goBack';
 import { useNetwork } from '../providers/NetworkProvider';
@@ -28,7 +27,7 @@ export function ActiveJourneyScreen() {
   const { journey, origin, destination } = useActiveJourney();
   const isRunning = journey?.state === 'running';
   const arrived = t('active.finished', { station: destination?.name });
-  useShowOnMap({ steps: useIsWide() ? journey?.steps : undefined });
+  useShowOnMap({ steps: journey?.steps });
   useAnnouncement(
     journey &&
       (isRunning ? stepSentences(journey.steps[journey.stepIndex], lookup).join('. ') : arrived),

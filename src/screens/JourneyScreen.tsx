@@ -27,7 +27,7 @@ export function JourneyScreen() {
   const options = useOptions(ends);
   const option = options.find(({ labels }) => labels.some((label) => label === wanted));
   const isWide = useIsWide();
-  useShowOnMap({ steps: isWide ? option?.steps : undefined });
+  useShowOnMap({ steps: option?.steps });
   useLastTrip(option ? ends : null);
   useRecentTrip(option ? ends : null);
 

@@ -27,7 +27,11 @@ export function MainMap({ panelWidth = 0 }: { panelWidth?: number }) {
   const setScene = useSetMapScene();
   const [covered, setCovered] = useState({ top, bottom });
 
-  const route = useMemo(() => steps && routeShape(diagram, steps), [diagram, steps]);
+  // On a narrow screen, a route's own screen covers this map.
+  const route = useMemo(
+    () => (isWide && steps ? routeShape(diagram, steps) : undefined),
+    [diagram, isWide, steps],
+  );
   // The panel covers the left safe area on a wide screen, and the sheet the foot of a narrow one.
   const left = isWide ? 0 : windowLeft;
   const foot = isWide ? covered.bottom : height * SHEET_SHARE;

@@ -8,7 +8,6 @@ import { Notice } from '../components/Notice';
 import { OptionCard } from '../components/planner/OptionCard';
 import { TripCard } from '../components/planner/TripCard';
 import type { JourneyOption, TripEnd } from '../core/planning/types';
-import { useIsWide } from '../hooks/useIsWide';
 import { useOptions } from '../hooks/useOptions';
 import { useLastTrip } from '../hooks/useRememberedTrip';
 import { useShowOnMap } from '../hooks/useShowOnMap';
@@ -26,7 +25,7 @@ export function PlannerScreen({ isRoot = false }: { isRoot?: boolean }) {
     useStored((state) => state.records.lastFromStationId),
   );
   const options = useOptions(ends);
-  useShowOnMap({ steps: useIsWide() ? options.at(0)?.steps : undefined });
+  useShowOnMap({ steps: options.at(0)?.steps });
   const isSameStation = ends.from !== null && ends.from === ends.to;
   const hasTray = options.length > 0 || isSameStation || hasUnknownStation;
   // A guessed origin is not where the next trip should start.
