@@ -1,7 +1,8 @@
+import { useFonts } from 'expo-font';
 import { Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
@@ -9,6 +10,7 @@ import { Notice } from '../components/Notice';
 import { useIsWide } from '../hooks/useIsWide';
 import { useUpkeep } from '../hooks/useUpkeep';
 import { useRecordStore, useStored } from '../providers/ServicesProvider';
+import { FONT_FILES } from '../theme/fonts';
 import { COLUMN } from '../theme/sizes';
 import { usePalette } from '../theme/usePalette';
 import { MainMap } from './MainMap';
@@ -26,7 +28,8 @@ export function AppFrame() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const panelWidth = Math.min(PANEL_WIDTH + insets.left, useWindowDimensions().width / 2);
+  // Labels draw in the system's font for the moment that this takes.
+  useFonts(FONT_FILES);
   useUpkeep();
   const store = useRecordStore();
   const isOverMap = ['/', '/station'].includes(usePathname()) && !isWide;
@@ -37,7 +40,7 @@ export function AppFrame() {
       <StatusBar style={isOverMap && !palette.isDark ? 'dark' : 'light'} />
       {/* The stack keeps its place in the tree across a fold, and so keeps what was open. */}
       <View style={styles.panes}>
-        <View style={isWide ? [styles.panel, { width: panelWidth }] : styles.frame}>
+        <View style={isWide ? [styles.panel, { width: PANEL_WIDTH + insets.left }] : styles.frame}>
           <SafeAreaInsetsContext value={isWide ? { ...insets, right: 0 } : insets}>
             <Stack
               screenOptions={{
@@ -51,7 +54,7 @@ export function AppFrame() {
             </Stack>
           </SafeAreaInsetsContext>
         </View>
-        {isWide ? <MainMap panelWidth={panelWidth} /> : null}
+        {isWide ? <MainMap /> : null}
       </View>
       {problem ? (
         <View style={[COLUMN, styles.notice, { marginBottom: insets.bottom }]}>
@@ -72,6 +75,6 @@ export function AppFrame() {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  panel: { overflow: 'hidden' },
+  panel: { maxWidth: '50%', overflow: 'hidden' },
   notice: { padding: 16 },
 });

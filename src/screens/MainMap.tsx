@@ -15,14 +15,14 @@ import { usePalette } from '../theme/usePalette';
 import { MapControls } from './MapControls';
 
 /** The root screen on a phone, and beside the panel on a wide screen. */
-export function MainMap({ panelWidth = 0 }: { panelWidth?: number }) {
+export function MainMap() {
   const palette = usePalette();
   const { lookup, diagram } = useNetwork();
   const store = useRecordStore();
   const isWide = useIsWide();
   const isCardOpen = usePathname() === '/station';
   const { top, right, bottom, left: windowLeft } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const { steps, stationId, isFramed } = useMapScene();
   const setScene = useSetMapScene();
   const [covered, setCovered] = useState({ top, bottom });
@@ -61,7 +61,6 @@ export function MainMap({ panelWidth = 0 }: { panelWidth?: number }) {
         lookup={lookup}
         scene={{ route, selectedStationId: stationId }}
         initialViewport={openingViewport(store.getState().records.viewport, lookup)}
-        expectedSize={{ width: width - panelWidth, height }}
         focus={focus}
         onSettle={remember}
         onStationPress={openStation}

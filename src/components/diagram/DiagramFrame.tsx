@@ -7,16 +7,14 @@ import { usePalette } from '../../theme/usePalette';
 /** One image to a screen reader. It fills its parent, and draws once it knows its size. */
 export function DiagramFrame({
   hasRoute,
-  expectedSize,
   children,
 }: {
   hasRoute: boolean;
-  expectedSize?: Size;
   children: (size: Size) => ReactNode;
 }) {
   const { t } = useTranslation();
   const { map } = usePalette();
-  const [size, setSize] = useState(expectedSize);
+  const [size, setSize] = useState<Size | null>(null);
   return (
     <View
       role="img"

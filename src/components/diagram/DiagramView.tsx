@@ -34,8 +34,6 @@ type Props = {
   scene: Scene;
   /** Read once. */
   initialViewport: Viewport;
-  /** Lets it draw in the first frame, before it has been measured. */
-  expectedSize: Size;
   focus: Focus | null;
   onSettle: (viewport: Viewport) => void;
   onStationPress: (stationId: string) => void;
@@ -44,7 +42,7 @@ type Props = {
 /** The map that can be dragged, pinched and tapped. */
 export function DiagramView(props: Props) {
   return (
-    <DiagramFrame hasRoute={props.scene.route !== undefined} expectedSize={props.expectedSize}>
+    <DiagramFrame hasRoute={props.scene.route !== undefined}>
       {(size) => <Canvas {...props} size={size} />}
     </DiagramFrame>
   );
@@ -122,9 +120,9 @@ function Canvas({
               tracks={scene.route?.tracks ?? diagram.tracks}
               lines={lookup.lines}
             />
-            {/* A browser keeps a layer's first resolution, so each zoom gets a new one. */}
+            {/* A browser keeps a layer's first resolution and alignment, so each rest gets a new one. */}
             <Surface
-              key={Platform.OS === 'web' ? drawn.zoom : undefined}
+              key={Platform.OS === 'web' ? JSON.stringify(rested) : undefined}
               area={area}
               zoom={drawn.zoom}
               testID={camera.isMoving ? 'diagram-moving' : 'diagram'}

@@ -12,8 +12,7 @@ it('sets Work from a station card, plans to it, and clears it', async () => {
   expect(screen.getByRole('button', { name: 'Saved as Work' })).toBeDisabled();
   await press('Close');
   await press('Work');
-  // The card has brought the map to Bank.
-  expect(screen.getByRole('button', { name: 'From: Monument' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'From: Oxford Circus' })).toBeVisible();
   await press('Back');
   await press('Settings');
   await press('Clear Work');

@@ -36,7 +36,6 @@ async function showMap(props: Partial<ComponentProps<typeof DiagramView>> = {}) 
             lookup={lookup}
             scene={{}}
             initialViewport={START}
-            expectedSize={{ width: 390, height: 844 }}
             focus={null}
             onSettle={onSettle}
             onStationPress={onStationPress}
