@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiagramView } from '../components/diagram/DiagramView';
@@ -23,7 +23,9 @@ export function MainMap() {
   const isCardOpen = usePathname() === '/station';
   const { top, right, bottom, left: windowLeft } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { steps, stationId, isFramed } = useMapScene();
+  // The panel or the card is painted first, and the map follows.
+  const scene = useDeferredValue(useMapScene());
+  const { steps, stationId, isFramed } = scene;
   const setScene = useSetMapScene();
   const [covered, setCovered] = useState({ top, bottom });
 
@@ -44,7 +46,7 @@ export function MainMap() {
 
   function remember(viewport: Viewport): void {
     void store.update('viewport', () => viewport);
-    if (focus) setScene((scene) => ({ ...scene, isFramed: true }));
+    if (focus) setScene((latest) => (latest === scene ? { ...scene, isFramed: true } : latest));
   }
 
   function openStation(id: string): void {
