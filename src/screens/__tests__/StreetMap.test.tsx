@@ -30,3 +30,14 @@ it('credits the map, and gives up on tiles that never arrive', async () => {
   await act(async () => jest.advanceTimersByTime(10_000));
   expect(screen.getByText('Map needs a connection')).toBeVisible();
 });
+
+it('names the app, goes to no other page, and stays once its tiles have arrived', async () => {
+  await show(fixedStationMap);
+  const [{ props: view }] = screen.container.queryAll(({ props }) => props.userAgent);
+  expect(view.userAgent).toMatch(/^Tunnelwise\//);
+  expect(view.onShouldStartLoadWithRequest({ url: 'about:blank' })).toBe(true);
+  expect(view.onShouldStartLoadWithRequest({ url: 'https://example.org/' })).toBe(false);
+  await act(async () => view.onMessage({ nativeEvent: { data: 'loaded' } }));
+  await act(async () => jest.advanceTimersByTime(10_000));
+  expect(screen.getByRole('img')).toBeVisible();
+});
